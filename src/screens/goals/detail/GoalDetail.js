@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { DoubleTapShield } from '../../../components/DoubleTapShield';
+import { Screen } from '../../../components/Screen';
+import { isActive, isArchived } from '../../../rules/goals';
+import { reopenGoal } from '../../../store/actions/goals';
+import { selectGoal } from '../../../store/goals';
+import { detailText } from '../../../strings/goals';
+import { useCommit } from '../../common/useCommit';
+import { useGoalProgress } from '../../common/useGoalProgress';
+import { GoalActions } from './GoalActions';
+import { GoalSummary } from './GoalSummary';
+import { StepList } from './StepList';
+
+// The shield matters: this button lies where the editor's Save was, and Reopen takes its place.
+function StatusButton({ goal }) {
+  const commit = useCommit();
+  const { complete } = useGoalProgress(goal);
+  const button = isActive(goal)
+    ? { kind: 'success', icon: 'trophy', label: detailText.markComplete, onPress: complete }
+    : {
+        kind: 'tonal',
+        icon: 'undo',
+        label: detailText.reopen,
+        onPress: () => commit(reopenGoal(goal.id)),
+      };
+  return (
+    <>
+      <Button {...button} />
+      <DoubleTapShield key={goal.status + goal.updatedAt} />
+    </>
+  );
+}
+
+export function GoalDetail({ navigation, route }) {
+  const stored = useSelector((state) => selectGoal(state, route.params.goalId));
+  // A deleted goal stays on show while its screen closes.
+  const [goal, setShown] = useState(stored);
+  if (stored && stored !== goal) setShown(stored);
+  if (!goal) return <Screen title={detailText.title} onBack={navigation.goBack} />;
+
+  return (
+    <Screen
+      title={detailText.title}
+      onBack={navigation.goBack}
+      actions={<GoalActions goal={goal} />}
+      footer={!isArchived(goal) && <StatusButton goal={goal} />}
+    >
+      <StepList goal={goal} header={<GoalSummary goal={goal} />} />
+    </Screen>
+  );
+}

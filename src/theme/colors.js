@@ -1,0 +1,60 @@
+const BLUE = '#2D569F';
+const GREEN = '#27A47E';
+const MINT = '#85E0C5';
+
+const inBothSchemes = {
+  brand: BLUE,
+  onHeader: '#FFFFFF',
+  onHeaderMuted: '#DCE5F9',
+  progress: GREEN,
+  band: MINT,
+  onBand: '#0B3D2E',
+  flame: '#E8730C',
+};
+
+export const COLORS = {
+  light: {
+    ...inBothSchemes,
+    header: BLUE,
+    ground: '#EEF0F7',
+    card: '#FCFCFD',
+    ink: '#1A2238',
+    muted: '#586178',
+    outline: '#7F89A3',
+    faint: '#B5BDD1',
+    line: '#DFE3EE',
+    primary: BLUE,
+    primarySoft: '#DCE5F9',
+    success: '#17785A',
+    successSoft: '#DDF5EC',
+    warning: '#8A5200',
+    warningSoft: '#FDEFD2',
+    danger: '#CE0A24',
+    onFill: '#FFFFFF',
+    star: '#B26A00',
+    pressed: 'rgba(26, 34, 56, 0.12)',
+    scrim: 'rgba(16, 19, 27, 0.45)',
+  },
+  dark: {
+    ...inBothSchemes,
+    header: '#1B2B4D',
+    ground: '#10131B',
+    card: '#1C2130',
+    ink: '#E9ECF5',
+    muted: '#A6AEC4',
+    outline: '#7F89A3',
+    faint: '#4E5770',
+    line: '#2E3548',
+    primary: '#A9C4FA',
+    primarySoft: '#263A63',
+    success: '#6FDCB6',
+    successSoft: '#173D33',
+    warning: '#F5C46B',
+    warningSoft: '#42310F',
+    danger: '#FF9AA2',
+    onFill: '#10131B',
+    star: '#F5C46B',
+    pressed: 'rgba(233, 236, 245, 0.16)',
+    scrim: 'rgba(0, 0, 0, 0.65)',
+  },
+};

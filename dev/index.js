@@ -5,8 +5,9 @@ import { clock } from '../src/device/clock';
 import { withSampleData } from './sample/withSampleData';
 import { DateInput } from './standIns/DateInput';
 import { createFiles } from './standIns/files';
+import { mail } from './standIns/mail';
 import { createStorage } from './standIns/storage';
-import { backButton, clipboard, describeDevice, mail, screenReader } from './standIns/system';
+import { backButton, clipboard, describeDevice, screenReader } from './standIns/system';
 
 // As on a phone, screens that are covered leave the page.
 enableScreens();

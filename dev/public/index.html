@@ -23,8 +23,9 @@
       textarea {
         field-sizing: content;
       }
-      /* A title that was given the focus is not a control. */
-      [tabindex='-1'] {
+      /* A title that was given the focus is not a control, and a text field has its cursor. */
+      [tabindex='-1'],
+      input {
         outline: none;
       }
     </style>

@@ -34,7 +34,7 @@ function addResolution(index, stepsLeft, { data, today, firstDay, random, newId,
   const setOn = addDays(today, -age);
   const lastWorked = addDays(
     setOn,
-    status === 'active' ? age - 1 : 30 + random.below(Math.min(age - 30, 200)),
+    status === 'active' ? age - 1 - random.below(20) : 30 + random.below(Math.min(age - 30, 200)),
   );
   const goal = {
     id: newId(),

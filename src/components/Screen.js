@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../strings/common';
-import { GRID_TEXT_SCALE, GUTTER, layout, themedStyles } from '../theme';
+import { GRID_TEXT_SCALE, GUTTER, layout, themedStyles, TOP_BAR_HEIGHT } from '../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -74,7 +74,7 @@ export function ScrollBody({ ref, children }) {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   bar: { backgroundColor: colors.header },
-  barContent: { flexDirection: 'row', alignItems: 'center', minHeight: 68, padding: 4 },
+  barContent: { flexDirection: 'row', alignItems: 'center', minHeight: TOP_BAR_HEIGHT, padding: 4 },
   title: { paddingHorizontal: 14 },
   titleAfterBack: { paddingLeft: 4 },
   body: { padding: GUTTER },

@@ -21,7 +21,7 @@ export const goalsText = {
   noneActive: 'No active resolutions',
   noneActiveHint: 'Everything is completed or archived. What comes next?',
   noMatch: 'No goals match',
-  noMatchHint: 'Try other words, or look through all of your goals.',
+  noMatchHint: 'Try other words or other filters.',
   clearFilters: 'Clear search and filters',
   completedTitle: 'Completed goals',
   noneCompleted: 'Completed goals will appear here.',

@@ -35,7 +35,7 @@ export const backupText = {
   heading: 'Backup',
   never: 'No backup yet',
   last: (daysAgo) => `Last backup: ${age(daysAgo)}`,
-  hint: 'A backup is one file with all of your goals, check-ins and diary.',
+  hint: 'One file holds your goals, check-ins and diary.',
   create: 'Create backup',
   created: 'Backup created',
   notCreated: 'Couldn’t create the backup',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { COLORS } from './colors';
 
 export const TOUCH_SIZE = 48;
+export const TOP_BAR_HEIGHT = 68;
 export const CARD_RADIUS = 16;
 export const GUTTER = 12;
 

@@ -9,8 +9,8 @@ const ROLES = ['flame', 'progress', 'band', 'primary', 'star'];
 
 const at = (x, y, turns) => [{ translateX: x }, { translateY: y }, { rotate: `${turns * 360}deg` }];
 
-// Multiples of an irrational number scatter evenly, and the same way on every draw.
-const scatter = (index, step) => (index * step) % 1;
+// Looks random, but is the same on every draw.
+const scatter = (index, step) => ((index + 3) ** 2 * step) % 1;
 
 function flight(index, { width, height }) {
   const across = (scatter(index, 0.618) - 0.5) * width;

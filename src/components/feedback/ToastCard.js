@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, themedStyles, TOUCH_SIZE } from '../../theme';
+import { GUTTER, layout, themedStyles, TOP_BAR_HEIGHT, TOUCH_SIZE } from '../../theme';
+import { DoubleTapShield } from '../DoubleTapShield';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -19,7 +20,7 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
 
   return (
     <Portal>
-      <View style={[layout.column, styles.place, { marginTop: top }]}>
+      <View style={[layout.column, styles.place, { marginTop: top + TOP_BAR_HEIGHT }]}>
         <View role="alert" style={styles.toast}>
           <View style={[layout.row, styles.words]}>
             <Icon name={icon} size="medium" tone="card" />
@@ -35,11 +36,14 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
             </View>
           </View>
           {action && (
-            <Touchable label={action.label} onPress={act} style={styles.action}>
-              <Text variant="strong" tone="primarySoft">
-                {action.label}
-              </Text>
-            </Touchable>
+            <View>
+              <Touchable label={action.label} onPress={act} style={styles.action}>
+                <Text variant="strong" tone="primarySoft">
+                  {action.label}
+                </Text>
+              </Touchable>
+              <DoubleTapShield />
+            </View>
           )}
         </View>
       </View>
@@ -48,7 +52,7 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { padding: 8, pointerEvents: 'box-none' },
+  place: { padding: GUTTER, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     borderRadius: 14,
@@ -63,6 +67,7 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'none',
   },
   action: {
+    flexGrow: 1,
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: 16,

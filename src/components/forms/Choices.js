@@ -4,14 +4,14 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-export function Chip({ label, icon, chosen, look = 'chip', ...rest }) {
+export function Chip({ label, icon, chosen, style, ...rest }) {
   const styles = useStyles();
   const tone = chosen ? 'primary' : 'ink';
   return (
     <Touchable
       {...rest}
       label={label}
-      style={[styles.choice, styles[look], chosen && styles.chosen]}
+      style={[styles.choice, style ?? styles.chip, chosen && styles.chosen]}
     >
       {icon && <Icon name={chosen ? 'check' : icon} size="small" tone={tone} />}
       <Text variant={chosen ? 'label' : 'caption'} tone={tone} style={layout.shrink}>
@@ -24,6 +24,7 @@ export function Chip({ label, icon, chosen, look = 'chip', ...rest }) {
 /** One of several `options` (`{ value, label, icon }`), as chips or as one `segmented` bar. */
 export function Choices({ label, options, value, segmented, onChange }) {
   const styles = useStyles();
+  const segment = segmented ? { flexGrow: 1, minWidth: `${97 / options.length}%` } : undefined;
   return (
     <View role="radiogroup" aria-label={label} style={segmented ? styles.segments : layout.wrap}>
       {options.map((option) => (
@@ -32,7 +33,7 @@ export function Choices({ label, options, value, segmented, onChange }) {
           role="radio"
           label={option.label}
           icon={option.icon}
-          look={segmented ? 'segment' : 'chip'}
+          style={segment}
           chosen={option.value === value}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
@@ -66,7 +67,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   chip: { borderWidth: 1, borderColor: colors.faint, borderRadius: 12 },
-  segment: { flexGrow: 1, minWidth: '24%' },
   chosen: { backgroundColor: colors.primarySoft },
   // The ground shows through the gaps as dividers, also when large text wraps the bar.
   segments: {

@@ -46,6 +46,7 @@ export const GoalFilters = memo(function GoalFilters({ filters, onChange, onSear
           onPress={toggle}
         />
       </SearchField>
+      <Choices {...field('status')} segmented label={goalsText.status} options={STATUS_OPTIONS} />
       {isOpen && (
         <Choices {...field('category')} label={goalsText.category} options={CATEGORY_FILTERS} />
       )}
@@ -55,7 +56,6 @@ export const GoalFilters = memo(function GoalFilters({ filters, onChange, onSear
           <Chip chosen icon="check" label={inForce} onPress={toggle} />
         </View>
       )}
-      <Choices {...field('status')} segmented label={goalsText.status} options={STATUS_OPTIONS} />
     </View>
   );
 });

@@ -39,10 +39,10 @@ export function StreakFigures() {
         <View style={[layout.row, layout.shrink]}>
           <Icon name="fire" size="hero" tone={current > 0 ? 'flame' : 'faint'} />
           <Figure name={todayText.currentStreak} days={current} style={layout.shrink}>
-            <Text variant="display">
-              {number(current)}
-              <Text variant="strong" style={styles.unit}>{` ${todayText.dayUnit(current)}`}</Text>
-            </Text>
+            <View style={styles.current}>
+              <Text variant="display">{number(current)}</Text>
+              <Text variant="strong">{todayText.dayUnit(current)}</Text>
+            </View>
           </Figure>
         </View>
         <Figure name={todayText.longestStreak} days={longest} style={styles.longest}>
@@ -59,7 +59,6 @@ export function StreakFigures() {
 
 const styles = StyleSheet.create({
   figures: { gap: 10, marginBottom: 10 },
-  // A phone gives a line the height of its last span, which would clip the figure.
-  unit: { lineHeight: 38 },
-  longest: { alignItems: 'flex-end', marginLeft: 'auto' },
+  current: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  longest: { alignSelf: 'flex-end', alignItems: 'flex-end', marginLeft: 'auto' },
 });

@@ -33,9 +33,16 @@ export function ListRow({
     </>
   );
   const style = [layout.row, styles.row, disabled && styles.disabled];
-  if (!onPress) return <View style={style}>{content}</View>;
+  const label = spoken(title, detail);
+  if (!onPress) {
+    return (
+      <View accessible role="group" aria-label={label} style={style}>
+        {content}
+      </View>
+    );
+  }
   return (
-    <Touchable label={spoken(title, detail)} onPress={onPress} disabled={disabled} style={style}>
+    <Touchable label={label} onPress={onPress} disabled={disabled} style={style}>
       {content}
     </Touchable>
   );

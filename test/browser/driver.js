@@ -57,7 +57,10 @@ export function browserDriver(page) {
 
     /** Retries `check(stored)` until it passes, since a write lands a moment after the tap. */
     async checkStored(check) {
-      await expect(async () => check(await this.stored())).toPass({ timeout: 15_000 });
+      await expect(async () => check(await this.stored())).toPass({
+        timeout: 15_000,
+        intervals: [20],
+      });
     },
   };
 }

@@ -70,6 +70,31 @@ export function sampleYear() {
   return { ...data, goals: [...data.goals, leftOver], subGoals: [...data.subGoals, ...albums] };
 }
 
+const AWKWARD_ENDINGS = [
+  ' and keep at it through the winter, even when it rains sideways 🏃‍♀️🎉',
+  ' تعلم اللغة العربية وقراءة كتاب كل شهر',
+  ' Donaudampfschifffahrtsgesellschaftskapitänspatentprüfung',
+];
+
+/** The same year with long, emoji and right-to-left text. */
+export function awkwardYear() {
+  const data = sampleYear();
+  const lengthen = (record, index) => ({
+    ...record,
+    title: record.title + AWKWARD_ENDINGS[index % 3],
+  });
+  const prefix = (entry, index) => ({
+    ...entry,
+    body: `${AWKWARD_ENDINGS[index % 3].trim()}\n${entry.body}`,
+  });
+  return {
+    ...data,
+    goals: data.goals.map(lengthen),
+    subGoals: data.subGoals.map(lengthen),
+    diary: data.diary.map(prefix),
+  };
+}
+
 export async function tourFull(app, look, data = sampleYear()) {
   async function visit(name, control, role) {
     await app.tap(control, role);

@@ -17,6 +17,9 @@ jest.mock('expo-mail-composer', () => ({
   composeAsync: () => Promise.reject(new Error('Mail services are not available')),
 }));
 
+// Expo's version, which the fake IndexedDB would use, empties a Blob. Stored values never change.
+global.structuredClone = (value) => value;
+
 const ownProfile = () => expect.getState().currentTestName;
 
 describe('the phone’s adapters, over the libraries’ mocks', () => {

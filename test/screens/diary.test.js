@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { faultOn } from '../fakes/storage';
 import { openApp } from '../support/phone';
 import { daysFrom, entry, goal, TODAY } from '../support/records';
@@ -116,6 +117,14 @@ test('words typed while a slow save is on its way out are saved too', async () =
   await app.wait(100);
   app.sees('Write today');
   expect(await bodies(app)).toEqual(['First and last']);
+});
+
+test('words typed just before the editor is torn down are saved', async () => {
+  const app = await writeToday({});
+  await app.fill('Entry', 'Last words');
+  screen.unmount();
+  await app.wait(0);
+  expect(await bodies(app)).toEqual(['Last words']);
 });
 
 test('a date that has an entry is refused, with a way to that entry', async () => {

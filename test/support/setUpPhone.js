@@ -7,19 +7,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// The toast library still uses React Native's own SafeAreaView.
-const LIBRARY_WARNINGS = /SafeAreaView has been deprecated|InteractionManager has been deprecated/;
+// The toast library and the stack navigator still use these.
+const LIBRARY_WARNINGS = /(SafeAreaView|InteractionManager) has been deprecated/;
 
-beforeEach(() => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-});
+const complaints = [];
+console.error = console.warn = (...parts) => complaints.push(parts.join(' '));
 
-afterEach(() => {
-  const complaints = [...console.error.mock.calls, ...console.warn.mock.calls];
-  console.error.mockRestore();
-  console.warn.mockRestore();
-  expect(
-    complaints.map((parts) => parts.join(' ')).filter((text) => !LIBRARY_WARNINGS.test(text)),
-  ).toEqual([]);
-});
+/** Gives what was logged so far. Whatever a test leaves here fails it. */
+export const takeComplaints = () =>
+  complaints.splice(0).filter((text) => !LIBRARY_WARNINGS.test(text));
+
+afterEach(() => expect(takeComplaints()).toEqual([]));

@@ -1,37 +1,26 @@
-import { createContext, useContext, useMemo, useRef, useState } from 'react';
-import Toasts from 'react-native-toast-notifications';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { useServices } from '../../services';
 import { spoken } from '../../strings/common';
 import { describeError } from '../../strings/problems';
 import { useLook } from '../../theme';
 import { Confetti } from './Confetti';
-import { ToastCard } from './ToastCard';
-
-const GLANCE_MS = 3000;
-const READING_MS = 7000;
+import { Toast } from './Toast';
 
 const FeedbackContext = createContext(null);
 
 /** Gives `toast(message, { detail, action })`, `report(message, error)` and `celebrate(message)`. */
 export const useFeedback = () => useContext(FeedbackContext);
 
-const drawToast = ({ open, message, data, onHide }) =>
-  open && <ToastCard {...data} message={message} onHide={onHide} />;
-
 export function FeedbackHost({ children }) {
   const { screenReader } = useServices();
   const { motion } = useLook();
-  const toasts = useRef(null);
+  const [latest, setLatest] = useState({ count: 0 });
   const [celebrations, setCelebrations] = useState(0);
 
   const feedback = useMemo(() => {
-    function toast(message, data = {}) {
-      toasts.current?.hideAll();
-      toasts.current?.show(message, {
-        data,
-        duration: data.detail || data.action ? READING_MS : GLANCE_MS,
-      });
-      screenReader.announce(spoken(message, data.detail));
+    function toast(message, extras = {}) {
+      setLatest(({ count }) => ({ count: count + 1, content: { message, ...extras } }));
+      screenReader.announce(spoken(message, extras.detail));
     }
     return {
       toast,
@@ -47,14 +36,8 @@ export function FeedbackHost({ children }) {
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {motion && celebrations > 0 && <Confetti key={celebrations} />}
-      <Toasts
-        ref={toasts}
-        placement="top"
-        swipeEnabled={false}
-        animationDuration={0}
-        renderToast={drawToast}
-      />
+      {motion && celebrations > 0 && <Confetti key={`confetti ${celebrations}`} />}
+      {latest.content && <Toast key={`toast ${latest.count}`} content={latest.content} />}
     </FeedbackContext>
   );
 }

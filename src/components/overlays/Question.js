@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { layout, useLook } from '../../theme';
+import { afterPaint } from '../afterPaint';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { Panel, PanelTitle } from './Panel';
@@ -34,13 +35,14 @@ export function Question({ title, message, answers, close, children }) {
   );
 }
 
-/** Holds the whole app until the promise `work` settles, and resolves to it. */
-export function PleaseWait({ title, work, close }) {
+/** Holds the whole app while it runs `task`, and settles as that does. */
+export function PleaseWait({ title, task, close }) {
   const { colors } = useLook();
   useEffect(() => {
+    const work = afterPaint().then(task);
     const finish = () => close(work);
     work.then(finish, finish);
-  }, [work, close]);
+  }, [task, close]);
   return (
     <CentredPanel title={title}>
       <ActivityIndicator

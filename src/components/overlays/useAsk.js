@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { common } from '../../strings/common';
-import { afterPaint } from '../afterPaint';
 import { useOverlay } from './OverlayHost';
 import { PleaseWait, Question } from './Question';
 
@@ -17,7 +16,7 @@ export function useAsk() {
       confirmDiscard: (title = common.discardQuestion, message = common.discardWarning) =>
         confirm({ title, message, yes: common.discard, no: common.keepEditing, kind: 'danger' }),
       tell: (title, message) => open(Question, { title, message, answers: [{ label: common.ok }] }),
-      waitFor: (title, task) => open(PleaseWait, { title, work: afterPaint().then(task) }),
+      waitFor: (title, task) => open(PleaseWait, { title, task }),
     };
   }, [open]);
 }

@@ -90,7 +90,10 @@ export function useEntry(params) {
       'change',
       (state) => state !== 'active' && autosave(),
     );
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      autosave(); // For words typed while the screen closed, or just before it crashed.
+    };
   }, []);
 
   const pending = hasProblems(problems) || writeError ? 'unsaved' : 'saving';

@@ -9,6 +9,7 @@ export const SIZES = {
   year: { goals: 20, steps: 120, days: 365, entryLength: 600 },
   decade: { goals: 500, steps: 3000, days: 3650, entryLength: 1500 },
   extreme: { goals: 10_000, steps: 50_000, days: 3650, entryLength: 5000 },
+  century: { goals: 5000, steps: 30_000, days: 36_500, entryLength: 1500 },
 };
 
 const STILL_ACTIVE = 7; // Of each round of RESOLUTIONS. The last one is archived.

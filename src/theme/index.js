@@ -12,7 +12,7 @@ export const GRID_TEXT_SCALE = 1.3;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: 640, alignSelf: 'center' },
   stack: { gap: 12 },

@@ -38,6 +38,6 @@ test('"npm run dev" starts empty and keeps a goal, a tick and a check-in over a 
     await app.checkStored(({ checkIns }) => expect(checkIns).toHaveLength(1));
     await app.reopen();
     await app.seesNamed('Current streak: 1 day');
-    await app.seesNamed('Read 4 books, Other, 169 days left, 25%, Ahead');
+    await app.seesNamed('Read 4 books, 169 days left, Ahead, 25%');
   });
 });

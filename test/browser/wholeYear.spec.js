@@ -37,11 +37,11 @@ const EVENTS = {
   async '2027-06-22'(app) {
     await app.sees('Start a new streak today');
     await app.seesNamed('Longest streak: 108 days');
-    await app.tap(/^Read 12 books.*16%, Behind$/);
+    await app.tap(/^Read 12 books.*Behind, 16%$/);
     await app.sees('Book 3 was due 2 April.');
     await app.tap('Back');
     for (const number of [3, 4, 5]) await finishBook(app, number);
-    await app.seesNamed(/^Read 12 books.*41%, On track$/);
+    await app.seesNamed(/^Read 12 books.*On track, 41%$/);
   },
 
   async '2027-09-05'(app) {
@@ -57,7 +57,7 @@ const EVENTS = {
     await app.tap('Save');
     await app.tap('Archive');
     await app.tap('Done');
-    await app.seesNamed('Read 12 books, Other, 365 days left, 41%, On track');
+    await app.seesNamed('Read 12 books, 365 days left, On track, 41%');
     await app.seesNo('Learn Italian');
   },
 };

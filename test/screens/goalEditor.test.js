@@ -52,7 +52,7 @@ test('in December, the end of next year also sets the year', async () => {
 test('an old overdue goal keeps its year and its date when edited', async () => {
   const old = { year: 2020, targetDate: '2020-06-30' };
   const app = await openApp({ data: { goals: [goal(old)] } });
-  await app.tap('Run 5k, Health, Overdue, 0%');
+  await app.tap('Run 5k, Overdue, 0%');
   await app.tap('Edit');
   expect(app.names(/^20\d\d$/)).toEqual(['2020', '2026', '2027', '2028']);
   await app.fill('Title', 'Run 10k');

@@ -1,7 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${picker}Picker`] = { open: jest.fn() };
+}
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

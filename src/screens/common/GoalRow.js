@@ -9,13 +9,24 @@ import { PaceBadge } from '../../components/PaceBadge';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { spoken } from '../../strings/common';
+import { goalsText, paceText } from '../../strings/goals';
 import { layout } from '../../theme';
 import { useStanding } from './useStanding';
 
 /** A goal's card, which opens its detail. `brief` leaves out the category; `children` go below. */
 export const GoalRow = memo(function GoalRow({ goal, brief, children }) {
   const navigation = useNavigation();
-  const { percent, pace, note, summary } = useStanding(goal);
+  const { percent, pace, note } = useStanding(goal);
+  const category = !brief && goal.category;
+  // In the order shown, so that voice control finds the row by what the user reads.
+  const summary = spoken(
+    goal.title,
+    category,
+    note?.text,
+    paceText.verdicts[pace?.verdict],
+    goalsText.percent(percent),
+  );
   return (
     <Card flush>
       <Touchable
@@ -27,7 +38,7 @@ export const GoalRow = memo(function GoalRow({ goal, brief, children }) {
         <View style={styles.words}>
           <Text variant="strong">{goal.title}</Text>
           <View style={layout.spread}>
-            <FactLine lead={!brief && goal.category} note={note} />
+            <FactLine lead={category} note={note} />
             {pace && <PaceBadge verdict={pace.verdict} />}
           </View>
           <ProgressBar percent={percent} />

@@ -6,10 +6,10 @@ import { useServices } from '../../services';
 import { selectGoalCompletedOn, selectPace } from '../../store/derived/standing';
 import { selectSteps } from '../../store/subGoals';
 import { selectToday } from '../../store/today';
-import { dotted, spoken } from '../../strings/common';
-import { goalsText, paceText } from '../../strings/goals';
+import { dotted } from '../../strings/common';
+import { goalsText } from '../../strings/goals';
 
-/** How a goal stands today: its steps, progress, pace, status `note`, and all that as one `summary`. */
+/** How a goal stands today: its steps, progress, pace and status `note`. */
 export function useStanding(goal) {
   const { dayOf } = useServices().clock;
   const setOn = useMemo(() => dayOf(goal.createdAt), [dayOf, goal.createdAt]);
@@ -29,12 +29,5 @@ export function useStanding(goal) {
           isArchived(goal) && goalsText.archived,
         ),
       };
-  const summary = spoken(
-    goal.title,
-    goal.category,
-    note?.text,
-    goalsText.percent(percent),
-    paceText.verdicts[pace?.verdict],
-  );
-  return { today, setOn, steps, percent, pace, note, summary };
+  return { today, setOn, steps, percent, pace, note };
 }

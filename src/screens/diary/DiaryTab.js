@@ -26,7 +26,7 @@ const EntryRow = memo(function EntryRow({ entry }) {
   const opening = firstLine(entry.body);
   return (
     <Card
-      label={spoken(date, entry.mood && diaryText.mood(entry.mood), opening)}
+      label={spoken(date, opening, entry.mood && diaryText.mood(entry.mood))}
       onPress={() => navigation.navigate('EntryEditor', { date: entry.date })}
       style={layout.row}
     >

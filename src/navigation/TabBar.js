@@ -9,6 +9,7 @@ import { goalsText } from '../strings/goals';
 import { settingsText } from '../strings/settings';
 import { todayText } from '../strings/today';
 import { layout, themedStyles } from '../theme';
+import { useHeadStart } from './headStart';
 
 const TABS = {
   Today: { label: todayText.title, icon: 'white-balance-sunny' },
@@ -46,6 +47,7 @@ const TabButton = memo(function TabButton({ name, selected, navigation }) {
 });
 
 export function TabBar({ state, navigation, insets }) {
+  useHeadStart(navigation, 'Calendar');
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

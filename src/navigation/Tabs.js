@@ -6,6 +6,7 @@ import { GoalsTab } from '../screens/goals/GoalsTab';
 import { CrashNotice } from '../screens/launch/CrashNotice';
 import { SettingsTab } from '../screens/settings/SettingsTab';
 import { TodayTab } from '../screens/today/TodayTab';
+import { InSpareTime } from './headStart';
 import { TabBar } from './TabBar';
 
 const Bottom = createBottomTabNavigator();
@@ -19,12 +20,18 @@ const guarded = ({ children }) => (
   </CrashBoundary>
 );
 
+const PreparedCalendar = (props) => (
+  <InSpareTime>
+    <CalendarTab {...props} />
+  </InSpareTime>
+);
+
 export function Tabs() {
   return (
     <Bottom.Navigator tabBar={drawTabBar} screenLayout={guarded} screenOptions={OPTIONS}>
       <Bottom.Screen name="Today" component={TodayTab} />
       <Bottom.Screen name="Goals" getComponent={() => GoalsTab} />
-      <Bottom.Screen name="Calendar" getComponent={() => CalendarTab} />
+      <Bottom.Screen name="Calendar" component={PreparedCalendar} />
       <Bottom.Screen name="Diary" getComponent={() => DiaryTab} />
       <Bottom.Screen name="Settings" getComponent={() => SettingsTab} />
     </Bottom.Navigator>

@@ -10,8 +10,7 @@ export const checkInRecords = recordList('checkIns');
 
 export const selectCheckInsOfMonth = createLookup('checkIns', ({ date }) => monthOf(date));
 
-export const selectCheckInOn = (state, day) =>
-  selectCheckInsOfMonth(state, monthOf(day)).find(({ date }) => date === day);
+export const selectCheckInOn = (state, day) => state.checkIns.findLast(({ date }) => date === day);
 
 export const selectCheckInDays = createSelector([(state) => state.checkIns], (checkIns) =>
   checkIns.map(({ date }) => date),

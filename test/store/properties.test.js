@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { decodeBackup, encodeBackup } from '../../src/rules/backupFormat';
 import { addDays } from '../../src/rules/days';
 import { byDateNewestFirst, byPosition, byTargetDate } from '../../src/rules/order';

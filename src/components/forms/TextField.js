@@ -1,13 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useLook } from '../../theme';
+import { FONTS } from '../../theme/type';
 import { FieldError } from './FieldError';
 
-const STILL = { animation: { scale: 0 } };
+// Given here and not to the provider, which would need one of Paper's whole themes. Importing
+// those loads all of Paper at launch.
+const paperTheme = ({ colors, motion }) => ({
+  roundness: 12,
+  animation: { scale: Number(motion) },
+  fonts: { bodyLarge: { fontFamily: FONTS.regular, letterSpacing: 0 } },
+  colors: {
+    primary: colors.primary,
+    background: colors.card,
+    onSurface: colors.ink,
+    onSurfaceVariant: colors.muted,
+    outline: colors.outline,
+    error: colors.danger,
+  },
+});
 
 /** A field that grows from `lines` lines. It has no `maxLength`, which would cut the user's text. */
 export function TextField({ label, error, lines = 1, onChange, ...rest }) {
-  const { motion } = useLook();
+  const look = useLook();
   const multiline = lines > 1;
   return (
     <View>
@@ -24,7 +39,7 @@ export function TextField({ label, error, lines = 1, onChange, ...rest }) {
         // Growing, not scrolling, lets the screen's scroll view keep the cursor above the keyboard.
         scrollEnabled={multiline ? false : undefined}
         contentStyle={multiline ? [styles.paragraphs, { minHeight: 32 + lines * 22 }] : undefined}
-        theme={motion ? undefined : STILL}
+        theme={paperTheme(look)}
       />
       <FieldError message={error} />
     </View>

@@ -1,70 +1,47 @@
-import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { useSelector } from 'react-redux';
-import { Text } from '../../components/Text';
-import { dayInMonth } from '../../rules/days';
+import { monthOf } from '../../rules/days';
 import { selectWeekStart } from '../../store/settings';
-import { calendarText } from '../../strings/calendar';
 import { DayCell } from './DayCell';
+import { MonthHeading } from './MonthHeading';
+import { SwipeArea } from './SwipeArea';
 
 // Colours come from our own cells, because the library reads its theme only once.
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
-// The library reads this day in the phone's zone, and mid-month no zone can push it out.
-const MID_MONTH = 15;
-
-const Weekdays = memo(function Weekdays({ firstWeekday }) {
-  const names = calendarText.weekdaysFromSunday;
+// The library keeps the month, and tells only its header how to change it.
+function LibraryHeading({ month, firstDay, addMonth, shiftRef }) {
+  useImperativeHandle(shiftRef, () => addMonth);
   return (
-    <View style={styles.weekdays}>
-      {names.map((_, index) => (
-        <Text
-          key={index}
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={1.2}
-          style={styles.weekday}
-        >
-          {names[(index + firstWeekday) % 7]}
-        </Text>
-      ))}
-    </View>
+    <MonthHeading month={month.toString('yyyy-MM')} firstWeekday={firstDay} onShift={addMonth} />
   );
-});
+}
 
-export function MonthGrid({ month, onShift, onDay }) {
+export const MonthGrid = memo(function MonthGrid({ firstMonth, onMonth, onDay }) {
   const firstWeekday = useSelector(selectWeekStart) === 'mon' ? 1 : 0;
+  const shift = useRef(null);
+  const drawHeading = useCallback((props) => <LibraryHeading {...props} shiftRef={shift} />, []);
   const drawDay = useCallback(
     ({ date }) => <DayCell day={date.dateString} firstWeekday={firstWeekday} onPress={onDay} />,
     [firstWeekday, onDay],
   );
-  // The library's header is hidden rather than replaced, because swipes go through its arrows.
   return (
-    <>
-      <Weekdays firstWeekday={firstWeekday} />
+    <SwipeArea onSwipe={(count) => shift.current(count)}>
       <Calendar
         testID="month"
-        initialDate={dayInMonth(month, MID_MONTH)}
+        current={`${firstMonth}-15`} // No zone can push mid-month into another.
         firstDay={firstWeekday}
+        customHeader={drawHeading}
         dayComponent={drawDay}
-        enableSwipeMonths
-        onPressArrowLeft={() => onShift(-1)}
-        onPressArrowRight={() => onShift(1)}
+        onMonthChange={({ dateString }) => onMonth(monthOf(dateString))}
         hideExtraDays
-        hideArrows
-        hideDayNames
-        headerStyle={styles.hidden}
         theme={THEME}
         style={styles.grid}
       />
-    </>
+    </SwipeArea>
   );
-}
-
-const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row', marginBottom: 4 },
-  weekday: { flex: 1, textAlign: 'center' },
-  hidden: { display: 'none' },
-  grid: { paddingLeft: 0, paddingRight: 0 },
 });
+
+const styles = StyleSheet.create({ grid: { paddingLeft: 0, paddingRight: 0 } });

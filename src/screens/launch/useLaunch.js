@@ -18,9 +18,11 @@ async function launch(services) {
 /** Loads the data and the fonts. Gives the `store`, or an `error` and a way to `retry`. */
 export function useLaunch(services) {
   const [result, setResult] = useState({});
+  // Begun before the first draw, so that storage works while React does.
+  const [firstLaunch] = useState(() => launch(services));
   useEffect(() => {
-    launch(services).then(setResult);
-  }, [services]);
+    firstLaunch.then(setResult);
+  }, [firstLaunch]);
 
   async function retry() {
     const next = await launch(services);

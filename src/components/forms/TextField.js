@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { TextInput as NativeInput, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useLook } from '../../theme';
 import { FONTS } from '../../theme/type';
@@ -20,6 +20,9 @@ const paperTheme = ({ colors, motion }) => ({
   },
 });
 
+// Paper would stop the user's own text at 150%.
+const drawInput = (props) => <NativeInput {...props} maxFontSizeMultiplier={2} />;
+
 /** A field that grows from `lines` lines. It has no `maxLength`, which would cut the user's text. */
 export function TextField({ label, error, lines = 1, onChange, ...rest }) {
   const look = useLook();
@@ -40,6 +43,7 @@ export function TextField({ label, error, lines = 1, onChange, ...rest }) {
         scrollEnabled={multiline ? false : undefined}
         contentStyle={multiline ? [styles.paragraphs, { minHeight: 32 + lines * 22 }] : undefined}
         theme={paperTheme(look)}
+        render={drawInput}
       />
       <FieldError message={error} />
     </View>

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 2,
   },
-  form: { gap: 12, paddingHorizontal: 14, paddingVertical: 4 },
+  form: { gap: 12, paddingHorizontal: 14, paddingVertical: 6 },
   footer: { gap: 4, paddingHorizontal: 14, paddingTop: 12 },
 });

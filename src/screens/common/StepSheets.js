@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -25,11 +25,12 @@ function useStepForm(stored) {
   );
 }
 
-function StepFormSheet({ form, goal, onSubmit, close, ...sheet }) {
+function StepFormSheet({ form, goal, titleRef, onSubmit, close, ...sheet }) {
   return (
     <Sheet {...sheet} startsInField onDismiss={useCarefulDismiss(form.isDirty, close)}>
       <TextField
         {...form.field('title')}
+        ref={titleRef}
         label={stepText.field}
         autoFocus
         blurOnSubmit={false}
@@ -44,6 +45,7 @@ function StepFormSheet({ form, goal, onSubmit, close, ...sheet }) {
 export function AddStepSheet({ goal, close }) {
   const commit = useCommit();
   const form = useStepForm();
+  const titleRef = useRef(null);
   const [count, setCount] = useState(0);
   const tally = count > 0 && stepText.added(count);
   useAnnouncement(tally);
@@ -57,6 +59,11 @@ export function AddStepSheet({ goal, close }) {
       }
       return result;
     });
+
+  function addAndCarryOn() {
+    titleRef.current.focus();
+    add();
+  }
 
   // Someone who types a title and taps Done means to keep it.
   async function finish() {
@@ -72,12 +79,16 @@ export function AddStepSheet({ goal, close }) {
       )}
       <View style={layout.wrap}>
         <Button kind="tonal" label={common.done} onPress={finish} style={layout.grow} />
-        <Button label={stepText.add} onPress={add} style={layout.grow} />
+        <Button label={stepText.add} onPress={addAndCarryOn} style={layout.grow} />
       </View>
     </>
   );
   return (
-    <StepFormSheet title={stepText.addTitle} onSubmit={add} {...{ form, goal, footer, close }} />
+    <StepFormSheet
+      title={stepText.addTitle}
+      onSubmit={add}
+      {...{ form, goal, titleRef, footer, close }}
+    />
   );
 }
 

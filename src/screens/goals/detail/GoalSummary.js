@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { FactLine } from '../../../components/FactLine';
 import { PaceBadge } from '../../../components/PaceBadge';
@@ -20,7 +20,7 @@ export function GoalSummary({ goal }) {
           percent={percent}
           caption={steps.length > 0 && detailText.outOf(countDone(steps), steps.length)}
         />
-        <View style={styles.facts}>
+        <View style={[styles.facts, { minWidth: 140 * useWindowDimensions().fontScale }]}>
           <Text role="heading" aria-level={2} variant="title">
             {goal.title}
           </Text>
@@ -46,5 +46,5 @@ export function GoalSummary({ goal }) {
 const styles = StyleSheet.create({
   card: { gap: 8 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16, rowGap: 8 },
-  facts: { flex: 1, minWidth: 180, gap: 3 },
+  facts: { flex: 1, gap: 3 },
 });

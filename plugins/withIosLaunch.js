@@ -7,14 +7,9 @@ const {
   withInfoPlist,
   withPlugins,
 } = require('expo/config-plugins');
+const replaceInTemplate = require('./replaceInTemplate');
 
 const channelsOf = (hex) => hex.match(/\w\w/g).map((pair) => (parseInt(pair, 16) / 255).toFixed(4));
-
-/** Fails the build when a new Expo template no longer has the text to replace. */
-function replace(text, pattern, replacement) {
-  if (!pattern.test(text)) throw new Error(`The iOS template has nothing that matches ${pattern}`);
-  return text.replace(pattern, replacement);
-}
 
 function writeLaunchScreen(mod) {
   const { projectRoot } = mod.modRequest;
@@ -35,14 +30,14 @@ function writeLaunchScreen(mod) {
 
   const [red, green, blue] = channelsOf(mod.primaryColor);
   const file = path.join(sources, 'SplashScreen.storyboard');
-  const coloured = replace(
+  const coloured = replaceInTemplate(
     fs.readFileSync(file, 'utf8'),
     /<color key="backgroundColor"[^>]*>/,
     `<color key="backgroundColor" red="${red}" green="${green}" blue="${blue}" alpha="1" colorSpace="custom" customColorSpace="sRGB"/>`,
   );
   fs.writeFileSync(
     file,
-    replace(
+    replaceInTemplate(
       coloured,
       /<image name=[^>]*>/,
       '<image name="SplashScreen" width="288" height="288"/>',
@@ -53,11 +48,18 @@ function writeLaunchScreen(mod) {
 
 // The root view is what shows between the launch screen and the first frame.
 function colourRootView(mod) {
+  const { contents } = mod.modResults;
+  if (contents.includes('func customize')) return mod;
   const [red, green, blue] = channelsOf(mod.primaryColor);
-  mod.modResults.contents = replace(
-    mod.modResults.contents,
-    /(factory\.startReactNative\([^)]*\))(\n.*backgroundColor.*)?/,
-    `$1\n    window?.rootViewController?.view.backgroundColor = UIColor(red: ${red}, green: ${green}, blue: ${blue}, alpha: 1)`,
+  mod.modResults.contents = replaceInTemplate(
+    contents,
+    /\/\/ Extension point for config-plugins\n/,
+    `$&
+  override func customize(_ rootView: UIView) {
+    super.customize(rootView)
+    rootView.backgroundColor = UIColor(red: ${red}, green: ${green}, blue: ${blue}, alpha: 1)
+  }
+`,
   );
   return mod;
 }

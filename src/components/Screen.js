@@ -1,8 +1,11 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useImperativeHandle, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '../strings/common';
 import { GRID_TEXT_SCALE, GUTTER, layout, themedStyles, TOP_BAR_HEIGHT } from '../theme';
 import { IconButton } from './Button';
+import { AboveKeyboard } from './keyboard/AboveKeyboard';
+import { useTapInView } from './keyboard/useTapInView';
 import { Text } from './Text';
 
 function TopBar({ title, subtitle, onBack, actions }) {
@@ -42,27 +45,24 @@ function TopBar({ title, subtitle, onBack, actions }) {
 export function Screen({ inTab, footer, children, ...bar }) {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
-  // Padding on Android too: drawn edge to edge, its window no longer shrinks for the keyboard.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <AboveKeyboard bottomInset={inTab ? 0 : bottom} style={styles.screen}>
       <TopBar {...bar} />
-      <View
-        style={[
-          layout.fill,
-          { paddingBottom: inTab ? 0 : bottom, paddingLeft: left, paddingRight: right },
-        ]}
-      >
+      <View style={[layout.fill, { paddingLeft: left, paddingRight: right }]}>
         {children}
         {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 export function ScrollBody({ ref, children }) {
+  const scroller = useRef(null);
+  useImperativeHandle(ref, () => scroller.current);
   return (
     <ScrollView
-      ref={ref}
+      {...useTapInView(scroller)}
+      ref={scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, useStyles().body]}
     >

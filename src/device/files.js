@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { freeName } from '../rules/fileNames';
 
 // Android's and iOS's codes for a folder picker that the user closed.
@@ -49,8 +50,8 @@ export const files = {
     const folder = await pickFolder();
     if (!folder) return false;
     const bytes = await fileNamed(name).bytes();
-    // Android numbers a name that is taken, but iOS refuses it.
-    const taken = folder.list().map((item) => item.name);
+    // iOS refuses a name that is taken. Android numbers it, and is slow to list a folder.
+    const taken = Platform.OS === 'ios' ? folder.list().map((item) => item.name) : [];
     const copy = folder.createFile(freeName(name, taken), 'application/json');
     try {
       copy.write(bytes);

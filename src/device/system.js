@@ -7,7 +7,11 @@ export const screenReader = {
   // Queued, or iOS drops the message to read out the control that was just pressed.
   announce: (message) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
-  focus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  // Effects run before the native view is mounted, and an event for a missing view is dropped.
+  focus(view) {
+    const send = () => view.isConnected && AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+    setTimeout(send, 100);
+  },
 };
 
 export const backButton = {

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'react-redux';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { EntryEditor } from '../screens/diary/EntryEditor';
@@ -66,6 +67,7 @@ export function RootStack() {
         screenOptions={{
           headerShown: false,
           cardStyle: layout.fill,
+          gestureEnabled: Platform.OS === 'ios', // By default the swipe back goes with the animation.
           ...(!motion && { animation: 'none' }),
         }}
       >

@@ -78,6 +78,15 @@ describe('the generated projects', () => {
     );
   });
 
+  test('iOS starts from a scene, as its current SDK demands', () => {
+    expect(read('ios/Yearkeep/Info.plist')).toContain('EXExpoAppSceneDelegate');
+    const delegate = read('ios/Yearkeep/AppDelegate.swift');
+    expect(delegate).toContain(
+      'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider {',
+    );
+    expect(delegate).not.toContain('startReactNative');
+  });
+
   test('iOS has our name, icon and launch screen', () => {
     const source = (file) => read(`ios/Yearkeep/${file}`);
     expect(source('Info.plist')).toContain('<string>Yearkeep</string>');

@@ -1,10 +1,11 @@
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services';
 import { layout, themedStyles, useLook } from '../../theme';
 import { DoubleTapShield } from '../DoubleTapShield';
+import { AboveKeyboard } from '../keyboard/AboveKeyboard';
 import { Text } from '../Text';
 import { LayerContext } from './OverlayHost';
 
@@ -47,7 +48,7 @@ export function Panel({ title, onDismiss, placement, style, children }) {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <AboveKeyboard style={styles.scrim}>
       <View style={[layout.fill, placement, { paddingTop: top + 12 }]}>
         <Pressable
           aria-hidden
@@ -66,7 +67,7 @@ export function Panel({ title, onDismiss, placement, style, children }) {
         </Animated.View>
       </View>
       <DoubleTapShield />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { layout, useLook } from '../../theme';
 import { afterPaint } from '../afterPaint';
 import { Button } from '../Button';
@@ -7,6 +7,11 @@ import { Text } from '../Text';
 import { Panel, PanelTitle } from './Panel';
 
 function CentredPanel({ title, onDismiss, footer, children }) {
+  // When it refuses a swipe back, the iOS stack hands the keyboard back to the field behind us.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardWillShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
   return (
     <Panel title={title} onDismiss={onDismiss} placement={styles.placement} style={styles.panel}>
       <ScrollView contentContainerStyle={styles.content}>

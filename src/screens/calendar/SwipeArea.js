@@ -12,6 +12,7 @@ export function SwipeArea({ onSwipe, children }) {
     () =>
       PanResponder.create({
         onMoveShouldSetPanResponder: (_, drag) => isSideways(drag, 10),
+        onPanResponderTerminationRequest: () => false, // Or the scroll view takes a slanted swipe.
         onPanResponderRelease: (_, drag) => isSideways(drag, 24) && onSwipe(-Math.sign(drag.dx)),
       }),
     [onSwipe],

@@ -67,7 +67,7 @@ export function EntryEditor({ navigation, route }) {
     >
       <ScrollBody>
         <Card style={layout.stack}>
-          {route.params.draft && (
+          {entry.cameFromDraft && (
             <Text variant="caption" tone="warning">
               {entryText.draftReopened}
             </Text>

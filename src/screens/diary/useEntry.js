@@ -6,6 +6,7 @@ import { checkEntry, hasProblems } from '../../rules/validation';
 import { useServices } from '../../services';
 import { dropDraft, keepDraft, removeEntry, saveEntry } from '../../store/actions/diary';
 import { selectEntry, selectEntryOn } from '../../store/diary';
+import { selectDraft } from '../../store/drafts';
 import { makeId } from '../../store/ids';
 import { selectToday } from '../../store/today';
 import { useCommit } from '../common/useCommit';
@@ -21,11 +22,19 @@ const fieldsOf = ({ date, mood = null, body = '', linkedGoalIds = [] }) => ({
 const isEmpty = ({ mood, body, linkedGoalIds }) =>
   isBlank(body) && mood === null && linkedGoalIds.length === 0;
 
-function findOpening(state, { date, draft }, clock) {
+/** The draft, if it is about this day's entry: opening that day must not lose it. */
+function draftFor(state, date) {
+  const draft = selectDraft(state);
+  const entry = selectEntryOn(state, date);
+  return (entry ? draft?.id === entry.id : draft?.date === date) ? draft : undefined;
+}
+
+function findOpening(state, { date, draft = draftFor(state, date) }, clock) {
   const entry = draft ? selectEntry(state, draft.id) : selectEntryOn(state, date);
   const stored = entry && fieldsOf(entry);
   return {
     id: (draft ?? entry)?.id ?? makeId(clock.now()),
+    isDraft: Boolean(draft),
     stored,
     fields: draft ? fieldsOf(draft) : (stored ?? fieldsOf({ date })),
   };
@@ -45,6 +54,7 @@ export function useEntry(params) {
   const [stored, setStored] = useState(opening.stored);
   const [writeError, setWriteError] = useState(null);
   const isAbandoned = useRef(false);
+  const latestTurn = useRef(0);
 
   const today = useSelector(selectToday);
   const isDateTaken = useSelector((state) => (selectEntryOn(state, fields.date)?.id ?? id) !== id);
@@ -62,14 +72,18 @@ export function useEntry(params) {
   /** Resolves to `{ saved }`, which is true when nothing is left unsaved, and any write `error`. */
   async function save() {
     if (isAbandoned.current) return { saved: true };
+    const turn = ++latestTurn.current;
     let result = { saved: isSettled };
-    if (!isSettled && !hasProblems(problems)) {
+    // Even if it looks saved: an earlier save of other text may still be on its way.
+    if (!hasProblems(problems)) {
       result = await commit(saveEntry(id, fields));
       setWriteError(result.error);
       if (result.saved) setStored(fields);
     }
-    const needsDraft = !result.saved && !isBlank(fields.body);
-    await store.commit(needsDraft && !isAbandoned.current ? keepDraft(id, fields) : dropDraft(id));
+    if (turn === latestTurn.current && !isAbandoned.current) {
+      const needsDraft = !result.saved && !isBlank(fields.body);
+      await store.commit(needsDraft ? keepDraft(id, fields) : dropDraft(id));
+    }
     return result;
   }
 
@@ -101,6 +115,7 @@ export function useEntry(params) {
     fields,
     stored,
     problems,
+    cameFromDraft: opening.isDraft,
     wasStoredBefore: Boolean(opening.stored),
     status: isSaved ? 'saved' : isUntouched ? 'untouched' : pending,
     writeError: !isSettled && writeError,

@@ -5,6 +5,9 @@ import { selectGoal } from '../goals';
 
 const withoutDraftOf = (state, id) => ({ remove: state.drafts.filter((draft) => draft.id === id) });
 
+const contentOf = ({ date, mood, body, linkedGoalIds }) =>
+  JSON.stringify([date, mood, body, linkedGoalIds]);
+
 /** Adds or updates the entry with this id. It never takes the day of another entry. */
 export const saveEntry =
   (id, { date, mood, body, linkedGoalIds }) =>
@@ -20,8 +23,9 @@ export const saveEntry =
       createdAt: stored?.createdAt ?? now,
       updatedAt: now,
     };
+    const isUnchanged = stored && contentOf(stored) === contentOf(entry);
     return recordsChanged({
-      diary: { [stored ? 'update' : 'add']: [entry] },
+      diary: isUnchanged ? {} : { [stored ? 'update' : 'add']: [entry] },
       drafts: withoutDraftOf(state, id),
     });
   };

@@ -2,6 +2,7 @@ import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { CrashBoundary } from './components/CrashBoundary';
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { FeedbackHost } from './components/feedback/FeedbackHost';
 import { OverlayHost } from './components/overlays/OverlayHost';
 import { RootStack } from './navigation/RootStack';
@@ -32,17 +33,19 @@ export function App({ services }) {
     <ServicesContext value={services}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <LookProvider>
-          <FeedbackHost>
-            {store && <Opened store={store} />}
-            {error && (
-              <OverlayHost>
-                <Recovery error={error} onRetry={retry} />
-              </OverlayHost>
-            )}
-            {!store && !error && <LaunchCover />}
-          </FeedbackHost>
-        </LookProvider>
+        <DoubleTapGuard>
+          <LookProvider>
+            <FeedbackHost>
+              {store && <Opened store={store} />}
+              {error && (
+                <OverlayHost>
+                  <Recovery error={error} onRetry={retry} />
+                </OverlayHost>
+              )}
+              {!store && !error && <LaunchCover />}
+            </FeedbackHost>
+          </LookProvider>
+        </DoubleTapGuard>
       </SafeAreaProvider>
     </ServicesContext>
   );

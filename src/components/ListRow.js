@@ -16,6 +16,7 @@ export function ListRow({
   detailLines,
   leadsOn,
   onPress,
+  repeats,
   disabled,
 }) {
   const content = (
@@ -42,7 +43,7 @@ export function ListRow({
     );
   }
   return (
-    <Touchable label={label} onPress={onPress} disabled={disabled} style={style}>
+    <Touchable label={label} onPress={onPress} repeats={repeats} disabled={disabled} style={style}>
       {content}
     </Touchable>
   );

@@ -78,5 +78,5 @@ const useStyles = themedStyles((colors) => ({
   title: { paddingHorizontal: 14 },
   titleAfterBack: { paddingLeft: 4 },
   body: { padding: GUTTER },
-  footer: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10 },
 }));

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { TouchableRipple } from 'react-native-paper';
 import { useLook } from '../theme';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 
 let lastPressed = { current: null };
 const rememberPress = (ref) => (lastPressed = ref);
@@ -8,10 +9,22 @@ const rememberPress = (ref) => (lastPressed = ref);
 /** A ref to the control that was pressed last, so that a sheet can give the focus back to it. */
 export const lastPressedControl = () => lastPressed;
 
-/** Anything that can be tapped. It cannot be made without a screen-reader `label`. */
-export function Touchable({ label, role = 'button', onPress, children, ...rest }) {
+/**
+ * Anything that can be tapped. It cannot be made without a screen-reader `label`. A double tap
+ * counts once, unless the control `repeats`.
+ */
+export function Touchable({ label, role = 'button', repeats, onPress, children, ...rest }) {
   if (label === undefined) throw new Error('A control needs a label');
   const ref = useRef(null);
+  const guard = useDoubleTapGuard();
+
+  function press({ nativeEvent: { pageX, pageY } }) {
+    // A press by keyboard or screen reader has no place.
+    if (pageY && !repeats) guard({ left: pageX, top: pageY });
+    rememberPress(ref);
+    onPress();
+  }
+
   return (
     <TouchableRipple
       {...rest}
@@ -20,10 +33,7 @@ export function Touchable({ label, role = 'button', onPress, children, ...rest }
       aria-label={label}
       borderless
       rippleColor={useLook().colors.pressed}
-      onPress={() => {
-        rememberPress(ref);
-        onPress();
-      }}
+      onPress={press}
     >
       <>{children}</>
     </TouchableRipple>

@@ -5,10 +5,6 @@ import { forEachList, RECORD_FIELDS, SCHEMA_VERSION, SETTINGS_FIELDS } from './r
 const FORMAT = 'resolutions-backup';
 export const LARGEST_BACKUP_BYTES = 200_000_000;
 
-// What decoding leaves in place of bytes that are not UTF-8. The app writes a user's own as an
-// escape, so a bare one always means that letters were lost.
-const LOST_LETTER = '\ufffd';
-
 export const encodeBackup = (data, exportedAt) =>
   JSON.stringify({
     format: FORMAT,
@@ -16,12 +12,16 @@ export const encodeBackup = (data, exportedAt) =>
     exportedAt,
     ...forEachList((list) => data[list]),
     settings: data.settings,
-  }).replaceAll(LOST_LETTER, '\\ufffd');
+  });
 
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
-function parse(text) {
-  if (text.includes(LOST_LETTER) || text.includes('\0')) throw fault('notUtf8');
+// Each byte that is not UTF-8 decodes to a three-byte U+FFFD. One that a user typed adds nothing.
+const lostLetters = (text, fileSize) =>
+  text.includes('\ufffd') && new TextEncoder().encode(text).length > fileSize;
+
+function parse(text, fileSize) {
+  if (lostLetters(text, fileSize) || text.includes('\0')) throw fault('notUtf8');
   const json = text.trim(); // Also drops a byte order mark.
   if (json === '') throw fault('emptyFile');
   try {
@@ -72,8 +72,8 @@ function readData(file) {
 }
 
 /** Checks a backup's text in full and gives `{ exportedAt, data }`, or throws the first fault. */
-export function decodeBackup(text) {
-  const file = parse(text);
+export function decodeBackup(text, fileSize) {
+  const file = parse(text, fileSize);
   if (file?.format !== FORMAT) throw fault('otherFormat');
   if (!Number.isInteger(file.schemaVersion) || file.schemaVersion < 1) throw fault('noVersion');
   if (file.schemaVersion > SCHEMA_VERSION) throw fault('newerBackup');

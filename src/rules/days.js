@@ -59,13 +59,14 @@ export const formatDay = (day, pattern) => toDateTime(day).toFormat(pattern);
 
 // Years 1900 to 8999, so that the local day of an instant has four digits in every zone.
 const UTC_INSTANT = /^(19|[2-8]\d).{8}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const ZONED_INSTANT = /^.{10}T[\d:.,]{4,30}(Z|[+-]\d\d(:?\d\d)?)$/;
+const ZONED_INSTANT = /^.{10}[T ][\d:.,]{4,30}(Z|[+-]\d\d(:?\d\d)?)$/;
 const isUtcInstant = (text) => UTC_INSTANT.test(text) && isDay(text.slice(0, 10));
 
 /** Any ISO 8601 time that names its offset, in the form the app stores; otherwise undefined. */
 export function toUtcInstant(value) {
   if (typeof value !== 'string') return undefined;
   if (isUtcInstant(value)) return value;
-  const converted = ZONED_INSTANT.test(value) && DateTime.fromISO(value, FIXED).toISO();
+  const converted =
+    ZONED_INSTANT.test(value) && DateTime.fromISO(value.replace(' ', 'T'), FIXED).toISO();
   return converted && isUtcInstant(converted) ? converted : undefined;
 }

@@ -28,12 +28,13 @@ export function judgePace({ goal, steps, today, setOn, doneOn }) {
     return { verdict: 'onTrack', reason: 'ownPlan' };
   }
   const isFast = done > Math.ceil(expected);
+  const since = counted.length < steps.length ? start : null;
   return {
     verdict: isSlow ? 'behind' : isFast ? 'ahead' : 'onTrack',
-    reason: 'evenPace',
+    reason: since && since > today ? 'notStarted' : 'evenPace',
     done,
     total: counted.length,
     expected: Math.floor(expected),
-    since: counted.length < steps.length ? start : null,
+    since,
   };
 }

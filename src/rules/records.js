@@ -16,7 +16,8 @@ const oneOf = (choices) => when((value) => choices.includes(value));
 const isText = (value) => typeof value === 'string';
 
 const text = when(isText);
-const id = when((value) => isText(value) && value !== '');
+const id = (value) => (Number.isSafeInteger(value) ? String(value) : text(value) || undefined);
+const ids = (value) => (Array.isArray(value) && value.every(id) ? value.map(id) : undefined);
 const day = when(isDay);
 const instant = toUtcInstant;
 const category = (value) =>
@@ -57,7 +58,7 @@ export const RECORD_FIELDS = {
     date: day,
     mood: nullable(oneOf(MOODS)),
     body: text,
-    linkedGoalIds: when((value) => Array.isArray(value) && value.every(isText)),
+    linkedGoalIds: ids,
     createdAt: instant,
     updatedAt: instant,
   },

@@ -36,5 +36,5 @@ export function writeBackup(services, state, now) {
 /** Reads and checks a listed or picked file. */
 export async function readBackup({ size, read }) {
   if (size > LARGEST_BACKUP_BYTES) throw fault('tooLarge', { size, limit: LARGEST_BACKUP_BYTES });
-  return decodeBackup(await read());
+  return decodeBackup(await read(), size);
 }

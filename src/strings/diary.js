@@ -37,4 +37,5 @@ export const entryText = {
   keep: 'Keep entry',
   deleteEmptied: 'Delete entry',
   unsavedQuestion: 'Leave without saving?',
+  savedTextStays: (date) => `What was already saved stays on ${date}.`,
 };

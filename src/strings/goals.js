@@ -38,6 +38,7 @@ export const paceText = {
   reasons: {
     lateStep: ({ step }, today) => `${step.title} was due ${dates.long(step.targetDate, today)}.`,
     ownPlan: () => 'No step is overdue.',
+    notStarted: ({ since }, today) => `The pace counts from ${dates.long(since, today)}.`,
     evenPace: ({ done, total, expected, since }, today) =>
       `${outOf(done, total)} done${since ? ` since ${dates.long(since, today)}` : ''}. ` +
       `An even pace would be ${number(expected)} by now.`,

@@ -6,6 +6,8 @@ import { tourEmpty, tourFull } from './tour';
 const WCAG_A_AND_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function violationsOn(page) {
+  // Colours are judged as they end up, not half way through a fade.
+  await page.addStyleTag({ content: '* { transition: none !important }' });
   const { violations } = await page.evaluate(
     (runOnly) => window.axe.run({ runOnly, resultTypes: ['violations'] }),
     WCAG_A_AND_AA,

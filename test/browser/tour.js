@@ -53,7 +53,7 @@ export async function tourEmpty(app, look) {
   await look('recovery');
 }
 
-export function sampleYear() {
+function sampleYear() {
   const data = generateData({ ...SIZES.year, today: TODAY, seed: 7 });
   const leftOver = goal({
     title: 'Digitise the family photos',

@@ -8,9 +8,14 @@ const rewritten = (replacer, indent) => JSON.stringify(JSON.parse(CLEAN), replac
 const eachObject = (change) =>
   rewritten((_, value) => (value?.constructor === Object ? change(value) : value));
 
-function causeOf(text) {
+function decodeFile(content) {
+  const bytes = Buffer.from(content);
+  return decodeBackup(bytes.toString(), bytes.length);
+}
+
+function causeOf(content) {
   try {
-    return decodeBackup(text);
+    return decodeFile(content);
   } catch (error) {
     return describeError(error);
   }
@@ -30,6 +35,7 @@ test.each([
   ['absent nullable fields', rewritten((_, value) => value ?? undefined)],
   ['times without milliseconds', CLEAN.replaceAll('.000Z', 'Z')],
   ['times with an offset', CLEAN.replaceAll('T09:00:00.000Z', 'T14:30:00+05:30')],
+  ['times after a space', CLEAN.replaceAll('T09', ' 09')],
   ['escaped letters', CLEAN.replaceAll('é', '\\u00e9')],
   ['a link to a goal that is gone', CLEAN.replace('"linkedGoalIds":[', '"linkedGoalIds":["gone",')],
 ])('%s restores the same as a clean file', (_, text) => {
@@ -43,7 +49,22 @@ test('odd ids and text beyond the editors’ limits are kept as they are', () =>
     subGoals: steps(1, () => ({ id: '__proto__' }), '__proto__'),
     diary: [entry('2030-01-01', ` ${'y'.repeat(9000)}\ufffd `)],
   };
-  expect(decodeBackup(backupOf(data)).data).toMatchObject(data);
+  expect(decodeFile(backupOf(data)).data).toMatchObject(data);
+});
+
+test('ids that are numbers become text, and still match', () => {
+  const { data } = decodeFile(
+    backupOf({
+      goals: [goal({ id: 0 })],
+      subGoals: steps(1, undefined, 0),
+      diary: [entry('2027-03-03', 'a', { linkedGoalIds: [0] })],
+    }),
+  );
+  expect(data).toMatchObject({
+    goals: [{ id: '0' }],
+    subGoals: [{ goalId: '0' }],
+    diary: [{ linkedGoalIds: ['0'] }],
+  });
 });
 
 const NOT_UTF8 = 'The file is not UTF-8 text. Use the original, or save it again as UTF-8';
@@ -52,8 +73,8 @@ test.each([
   ['The file is empty', ' \n'],
   ['The file ends too early. It may not have been copied in full', CLEAN.slice(0, 200)],
   ['The file is not in Yearkeep’s backup format', 'null'],
-  [NOT_UTF8, Buffer.from(CLEAN, 'utf16le').toString()],
-  [NOT_UTF8, Buffer.from(backupOf({ goals: [goal({ title: 'Café' })] }), 'latin1').toString()],
+  [NOT_UTF8, Buffer.from(CLEAN, 'utf16le')],
+  [NOT_UTF8, Buffer.from(backupOf({ goals: [goal({ title: 'Café' })] }), 'latin1')],
   [
     'The file has no valid “schemaVersion”',
     CLEAN.replace('"schemaVersion":1', '"schemaVersion":"1"'),

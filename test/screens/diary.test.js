@@ -84,7 +84,7 @@ test('leaving with text that cannot be saved asks, and discarding drops the draf
   const app = await editYesterday();
   await app.fill('Entry', 'x'.repeat(5010));
   await app.tap('Back');
-  app.sees('Too long by 10 characters. The limit is 5,000');
+  app.sees(/^Too long by 10 characters. The limit is 5,000 .* stays on 14 July 2027/);
   await app.tap('Keep editing');
   expect(app.field('Entry')).toHaveDisplayValue('x'.repeat(5010));
   await app.tap('Back');
@@ -194,6 +194,15 @@ test('moving a stored entry asks first', async () => {
   await app.tap('Move');
   await app.tap('Back');
   expect((await app.stored()).diary).toMatchObject([{ id: YESTERDAY.id, date: '2027-07-10' }]);
+});
+
+test('a refused date does not move the entry once midnight makes it valid', async () => {
+  const app = await editYesterday();
+  await app.pickDay('Date', '2027-07-16');
+  await app.returnAt('2027-07-16T00:02:00Z');
+  await app.tap('Back');
+  app.sees('Leave without saving?');
+  expect((await app.stored()).diary).toEqual([YESTERDAY]);
 });
 
 test('deleting asks first, and a pending autosave does not bring the entry back', async () => {

@@ -156,3 +156,12 @@ test.each([
   await app.tap('Back');
   app.sees(verdict);
 });
+
+test('an early start on next year’s goal says when the pace begins', async () => {
+  const app = await openGoal({
+    goals: [goal({ year: 2028, targetDate: '2028-12-31' })],
+    subGoals: steps(4, firstDone(1)),
+  });
+  app.sees('On track');
+  app.sees('The pace counts from 1 January 2028.');
+});

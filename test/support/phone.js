@@ -104,7 +104,7 @@ export function phoneDriver() {
     /** Two taps, the second before the screen has answered the first. */
     async doubleTap(name, role) {
       const target = control(name, role);
-      await act(async () => [1, 2].forEach(() => fireEvent.press(target)));
+      await act(async () => [1, 2].forEach(() => fireEvent.press(target, { nativeEvent: {} })));
       await settle();
     },
 

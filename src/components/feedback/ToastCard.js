@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, layout, themedStyles, TOP_BAR_HEIGHT, TOUCH_SIZE } from '../../theme';
-import { DoubleTapShield } from '../DoubleTapShield';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -12,6 +11,9 @@ import { Touchable } from '../Touchable';
 export function ToastCard({ message, detail, icon = 'check-circle', action, onHide }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // A few words go over the screen's title, where they hide nothing that they celebrate.
+  const place =
+    detail || action ? { marginTop: top + TOP_BAR_HEIGHT } : [styles.overTitle, { marginTop: top }];
 
   function act() {
     onHide();
@@ -20,7 +22,7 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
 
   return (
     <Portal>
-      <View style={[layout.column, styles.place, { marginTop: top + TOP_BAR_HEIGHT }]}>
+      <View style={[layout.column, styles.place, place]}>
         <View role="alert" style={styles.toast}>
           <View style={[layout.row, styles.words]}>
             <Icon name={icon} size="medium" tone="card" />
@@ -36,14 +38,11 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
             </View>
           </View>
           {action && (
-            <View>
-              <Touchable label={action.label} onPress={act} style={styles.action}>
-                <Text variant="strong" tone="primarySoft">
-                  {action.label}
-                </Text>
-              </Touchable>
-              <DoubleTapShield />
-            </View>
+            <Touchable label={action.label} onPress={act} style={styles.action}>
+              <Text variant="strong" tone="primarySoft">
+                {action.label}
+              </Text>
+            </Touchable>
           )}
         </View>
       </View>
@@ -53,6 +52,7 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
 
 const useStyles = themedStyles((colors) => ({
   place: { padding: GUTTER, pointerEvents: 'box-none' },
+  overTitle: { paddingTop: 8 },
   toast: {
     flexDirection: 'row',
     borderRadius: 14,

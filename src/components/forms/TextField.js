@@ -23,8 +23,11 @@ const paperTheme = ({ colors, motion }) => ({
 // Paper would stop the user's own text at 150%.
 const drawInput = (props) => <NativeInput {...props} maxFontSizeMultiplier={2} />;
 
-/** A field that grows from `lines` lines. It has no `maxLength`, which would cut the user's text. */
-export function TextField({ label, error, lines = 1, onChange, ...rest }) {
+/**
+ * A field that grows from `lines` lines. It has no `maxLength`, which would cut the user's text.
+ * With `errorElsewhere` the form shows the message, because a tall field's end may be out of view.
+ */
+export function TextField({ label, error, errorElsewhere, lines = 1, onChange, ...rest }) {
   const look = useLook();
   const multiline = lines > 1;
   return (
@@ -45,7 +48,7 @@ export function TextField({ label, error, lines = 1, onChange, ...rest }) {
         theme={paperTheme(look)}
         render={drawInput}
       />
-      <FieldError message={error} />
+      {!errorElsewhere && <FieldError message={error} />}
     </View>
   );
 }

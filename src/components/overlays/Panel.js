@@ -4,7 +4,6 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services';
 import { layout, themedStyles, useLook } from '../../theme';
-import { DoubleTapShield } from '../DoubleTapShield';
 import { AboveKeyboard } from '../keyboard/AboveKeyboard';
 import { Text } from '../Text';
 import { LayerContext } from './OverlayHost';
@@ -66,7 +65,6 @@ export function Panel({ title, onDismiss, placement, style, children }) {
           {children}
         </Animated.View>
       </View>
-      <DoubleTapShield />
     </AboveKeyboard>
   );
 }

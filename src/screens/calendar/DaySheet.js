@@ -73,8 +73,12 @@ export function DaySheet({ day, navigation, close }) {
         flush
         items={achievements}
         renderItem={drawAchievement}
-        header={checkInRow}
-        ListFooterComponent={entryRow}
+        header={
+          <>
+            {checkInRow}
+            {entryRow}
+          </>
+        }
         empty={!checkIn && !entry && <ListRow tone="muted" title={calendarText.nothing} />}
       />
     </Sheet>

@@ -33,6 +33,7 @@ export function MonthHeading({ month, firstWeekday, onShift }) {
     <>
       <View style={styles.heading}>
         <IconButton
+          repeats
           icon="chevron-left"
           tone="primary"
           label={calendarText.previousMonth}
@@ -47,6 +48,7 @@ export function MonthHeading({ month, firstWeekday, onShift }) {
           </Text>
         </View>
         <IconButton
+          repeats
           icon="chevron-right"
           tone="primary"
           label={calendarText.nextMonth}

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { useFeedback } from '../../components/feedback/FeedbackHost';
+import { FieldError } from '../../components/forms/FieldError';
 import { TextField } from '../../components/forms/TextField';
 import { useForm } from '../../components/forms/useForm';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -54,6 +55,7 @@ export function NoteSheet({ checkIn, close }) {
       onDismiss={useCarefulDismiss(form.isDirty, close)}
       footer={
         <>
+          <FieldError message={form.field('note').error} />
           <Button label={common.save} onPress={save} />
           {checkIn.date === today && (
             <Button kind="link" icon="undo" label={noteText.undo} onPress={undo} />
@@ -61,7 +63,13 @@ export function NoteSheet({ checkIn, close }) {
         </>
       }
     >
-      <TextField {...form.field('note')} label={noteText.field} lines={3} autoFocus />
+      <TextField
+        {...form.field('note')}
+        label={noteText.field}
+        lines={3}
+        errorElsewhere
+        autoFocus
+      />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DayField } from '../../components/forms/DayField';
+import { FieldError } from '../../components/forms/FieldError';
 import { TextField } from '../../components/forms/TextField';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -37,6 +38,8 @@ export function EntryEditor({ navigation, route }) {
 
   // A new entry is not scolded for being empty.
   const bodyProblem = entry.stored || !problems.body?.unfinished ? problems.body : undefined;
+  const bodyError =
+    describeProblem(bodyProblem) ?? (writeError ? describeError(writeError) : undefined);
 
   return (
     <Screen
@@ -63,7 +66,14 @@ export function EntryEditor({ navigation, route }) {
           )}
         </>
       }
-      footer={writeError && <Button label={common.tryAgain} onPress={entry.save} />}
+      footer={
+        bodyError && (
+          <>
+            <FieldError message={bodyError} />
+            {writeError && <Button label={common.tryAgain} onPress={entry.save} />}
+          </>
+        )
+      }
     >
       <ScrollBody>
         <Card style={layout.stack}>
@@ -92,9 +102,8 @@ export function EntryEditor({ navigation, route }) {
             lines={8}
             autoFocus={!entry.wasStoredBefore}
             value={fields.body}
-            error={
-              describeProblem(bodyProblem) ?? (writeError ? describeError(writeError) : undefined)
-            }
+            error={bodyError}
+            errorElsewhere
             onChange={(body) => change({ body })}
           />
         </Card>

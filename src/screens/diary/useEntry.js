@@ -56,10 +56,11 @@ export function useEntry(params) {
   const isAbandoned = useRef(false);
   const latestTurn = useRef(0);
 
-  const today = useSelector(selectToday);
+  // A date that was refused as lying ahead must not slip through at midnight, unasked.
+  const [pickedOn, setPickedOn] = useState(() => selectToday(store.getState()));
   const isDateTaken = useSelector((state) => (selectEntryOn(state, fields.date)?.id ?? id) !== id);
   const problems = checkEntry(fields, {
-    today,
+    today: pickedOn,
     isDateTaken,
     stored,
     keptDates: [params.date, stored?.date],
@@ -110,6 +111,7 @@ export function useEntry(params) {
     };
   }, []);
 
+  const change = useCallback((changes) => setFields((current) => ({ ...current, ...changes })), []);
   const pending = hasProblems(problems) || writeError ? 'unsaved' : 'saving';
   return {
     fields,
@@ -119,7 +121,11 @@ export function useEntry(params) {
     wasStoredBefore: Boolean(opening.stored),
     status: isSaved ? 'saved' : isUntouched ? 'untouched' : pending,
     writeError: !isSettled && writeError,
-    change: useCallback((changes) => setFields((current) => ({ ...current, ...changes })), []),
+    change,
+    changeDate(date) {
+      setPickedOn(selectToday(store.getState()));
+      change({ date });
+    },
     save,
     remove: () => abandonWith(removeEntry),
     discard: () => abandonWith(dropDraft),

@@ -34,7 +34,10 @@ export function useEntryQuestions(entry) {
     const cause = error
       ? describeError(error)
       : describeProblem(entry.problems.date ?? entry.problems.body);
-    const isSure = await confirmDiscard(entryText.unsavedQuestion, cause);
+    const whatStays = entry.stored
+      ? `\n\n${entryText.savedTextStays(dates.full(entry.stored.date))}`
+      : '';
+    const isSure = await confirmDiscard(entryText.unsavedQuestion, cause + whatStays);
     // Broken storage must not trap anyone here, so they leave even if the draft stays behind.
     if (isSure) await entry.discard();
     return isSure;
@@ -50,7 +53,7 @@ export function useEntryQuestions(entry) {
         message: entryText.moveHint(dates.full(entry.stored.date), dates.full(date)),
         yes: entryText.move,
       });
-    if (!wouldMove || (await mayMove())) entry.change({ date });
+    if (!wouldMove || (await mayMove())) entry.changeDate(date);
   }
 
   const remove = async () =>

@@ -43,8 +43,9 @@ export function GoalEditor({ navigation, route }) {
   const years = yearChoices(today, stored?.year).map((value) => ({ value, label: String(value) }));
 
   async function save() {
-    // Save is always in view, and the title's error may not be.
-    if (form.problems.title) scroller.current.scrollTo({ y: 0, animated: false });
+    // Save is always in view, and the first two fields may not be.
+    const { title, description } = form.problems;
+    if (title || description) scroller.current.scrollTo({ y: 0, animated: false });
     const result = await form.submit((values) =>
       commit(stored ? reviseGoal(stored.id, values) : addGoal(values)),
     );

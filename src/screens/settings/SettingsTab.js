@@ -36,7 +36,7 @@ function WeekStartChoice() {
   );
 }
 
-function EraseRow() {
+function EraseRow({ onErased }) {
   const store = useStore();
   const commit = useCommit();
   const open = useOverlay();
@@ -45,6 +45,7 @@ function EraseRow() {
 
   async function erase() {
     if (!(await commit(eraseEverything())).saved) return;
+    onErased();
     const hasLeftovers = await store.tidy();
     if (hasLeftovers)
       toast(eraseText.leftovers, { icon: 'alert-circle-outline', detail: eraseText.leftoversHint });
@@ -55,16 +56,21 @@ function EraseRow() {
   return <ListRow icon="delete-outline" tone="danger" title={eraseText.title} onPress={ask} />;
 }
 
-export function SettingsTab() {
+export function SettingsTab({ navigation, route }) {
   const services = useServices();
   const store = useStore();
   const commit = useCommit();
   const { toast } = useFeedback();
   const folder = useBackupFolder();
 
+  // Their searches and filters were about data that is gone.
+  const resetOtherTabs = () => navigation.reset({ routes: [route] });
+
   async function replaceWith(data) {
     const { saved } = await commit(restoreBackup(services, data), restoreText.failed);
-    if (saved) toast(restoreText.done);
+    if (!saved) return;
+    resetOtherTabs();
+    toast(restoreText.done);
   }
 
   return (
@@ -80,7 +86,7 @@ export function SettingsTab() {
         <Card flush>
           <SupportRow />
           <Rule />
-          <EraseRow />
+          <EraseRow onErased={resetOtherTabs} />
         </Card>
         <Text variant="label" tone="muted" style={styles.about}>
           {settingsText.version(app.expo.version)}

@@ -60,7 +60,7 @@ export function CheckInButton() {
       {motion && glows > 0 && (
         <Animated.View key={glows} style={[StyleSheet.absoluteFill, styles.glow, GLOW]} />
       )}
-      <Button {...look} onPress={press} />
+      <Button {...look} repeats={!done} onPress={press} />
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { GoalRow } from '../common/GoalRow';
 import { AddStepSheet } from '../common/StepSheets';
 import { useGoalProgress } from '../common/useGoalProgress';
 
-// A ticked step stays in its place this long, so a double tap cannot reach the one after it.
+// A ticked step stays in its place this long, to be seen, and to take a slow second tap.
 const LINGER_MS = 900;
 
 function NextStep({ goal }) {

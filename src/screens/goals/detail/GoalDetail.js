@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { DoubleTapShield } from '../../../components/DoubleTapShield';
 import { Screen } from '../../../components/Screen';
 import { isActive, isArchived } from '../../../rules/goals';
 import { reopenGoal } from '../../../store/actions/goals';
@@ -13,7 +12,6 @@ import { GoalActions } from './GoalActions';
 import { GoalSummary } from './GoalSummary';
 import { StepList } from './StepList';
 
-// The shield matters: this button lies where the editor's Save was, and Reopen takes its place.
 function StatusButton({ goal }) {
   const commit = useCommit();
   const { complete } = useGoalProgress(goal);
@@ -25,12 +23,7 @@ function StatusButton({ goal }) {
         label: detailText.reopen,
         onPress: () => commit(reopenGoal(goal.id)),
       };
-  return (
-    <>
-      <Button {...button} />
-      <DoubleTapShield key={goal.status + goal.updatedAt} />
-    </>
-  );
+  return <Button {...button} />;
 }
 
 export function GoalDetail({ navigation, route }) {

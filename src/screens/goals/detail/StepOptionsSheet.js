@@ -26,7 +26,11 @@ export function StepOptionsSheet({ goal, step, folded, close }) {
   function moveBy(offset) {
     const shown = steps.filter(({ id }) => !folded.has(id));
     const neighbour = shown[shown.findIndex(isThisStep) + offset];
-    return { disabled: !neighbour, onPress: () => commit(moveStep(step, neighbour)) };
+    return {
+      repeats: true,
+      disabled: !neighbour,
+      onPress: () => commit(moveStep(step, neighbour)),
+    };
   }
 
   function edit() {

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { DoubleTapShield } from '../../../components/DoubleTapShield';
 import { EmptyState } from '../../../components/EmptyState';
 import { useOverlay } from '../../../components/overlays/OverlayHost';
 import { PagedList } from '../../../components/PagedList';
@@ -73,7 +72,6 @@ export function Review({ navigation }) {
           />
         }
       />
-      <DoubleTapShield key={goals.length} />
     </Screen>
   );
 }

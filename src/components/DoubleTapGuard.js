@@ -1,0 +1,34 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_MS = 300;
+const REACH = 32;
+
+const GuardContext = createContext(null);
+
+/** Gives `guard({ left, top })`, for the place on the screen that was just tapped. */
+export const useDoubleTapGuard = () => useContext(GuardContext);
+
+/**
+ * Covers the place of a tap for a moment, so that the second half of a double tap cannot hit
+ * whatever the first brought there: a new screen, the next row, or what lay under a sheet.
+ */
+export function DoubleTapGuard({ children }) {
+  const [place, setPlace] = useState(null);
+  useEffect(() => {
+    if (!place) return undefined;
+    const timer = setTimeout(() => setPlace(null), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [place]);
+
+  return (
+    <GuardContext value={setPlace}>
+      {children}
+      {place && <View collapsable={false} style={[styles.cover, place]} />}
+    </GuardContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, margin: -REACH },
+});

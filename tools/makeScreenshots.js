@@ -28,7 +28,7 @@ async function makeScreenshots() {
     const page = await browser.newPage({
       baseURL: server.url,
       viewport: { width: 390, height: 844 },
-      deviceScaleFactor: 1.5,
+      deviceScaleFactor: 2,
       timezoneId: 'UTC',
     });
     await tour(browserDriver(page), async (name) => {

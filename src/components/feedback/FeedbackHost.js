@@ -26,8 +26,8 @@ export function FeedbackHost({ children }) {
       toast,
       report: (message, error) =>
         toast(message, { icon: 'alert-circle-outline', detail: describeError(error) }),
-      celebrate(message) {
-        toast(message, { icon: 'trophy' });
+      celebrate(message, extras) {
+        toast(message, { icon: 'trophy', ...extras });
         setCelebrations((count) => count + 1);
       },
     };

@@ -8,12 +8,10 @@ import { Touchable } from '../Touchable';
 
 // Drawn through a portal because the toast library's own container swallows taps. Here they pass
 // through everything but the action.
-export function ToastCard({ message, detail, icon = 'check-circle', action, onHide }) {
+export function ToastCard({ message, detail, icon = 'check-circle', action, overTitle, onHide }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  // A few words go over the screen's title, where they hide nothing that they celebrate.
-  const place =
-    detail || action ? { marginTop: top + TOP_BAR_HEIGHT } : [styles.overTitle, { marginTop: top }];
+  const marginTop = overTitle ? top - 4 : top + TOP_BAR_HEIGHT;
 
   function act() {
     onHide();
@@ -22,7 +20,7 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
 
   return (
     <Portal>
-      <View style={[layout.column, styles.place, place]}>
+      <View style={[layout.column, styles.place, { marginTop }]}>
         <View role="alert" style={styles.toast}>
           <View style={[layout.row, styles.words]}>
             <Icon name={icon} size="medium" tone="card" />
@@ -52,7 +50,6 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
 
 const useStyles = themedStyles((colors) => ({
   place: { padding: GUTTER, pointerEvents: 'box-none' },
-  overTitle: { paddingTop: 8 },
   toast: {
     flexDirection: 'row',
     borderRadius: 14,

@@ -44,7 +44,8 @@ export function CheckInButton() {
     if (existing) return open(NoteSheet, { checkIn: existing });
     if (!saved) return;
     setGlows((count) => count + 1);
-    if (milestone) celebrate(todayText.milestoneReached(milestone));
+    // In its usual place the toast would hide the streak that it celebrates.
+    if (milestone) celebrate(todayText.milestoneReached(milestone), { overTitle: true });
     else screenReader.announce(todayText.checkedIn(selectStreak(store.getState())));
   }
 

@@ -4,9 +4,9 @@ import { FONTS } from '../theme/type';
 import { useTones } from './Text';
 
 /** A decoration: whatever holds it carries the screen-reader name. */
-export function Icon({ name, size = 'large', tone = 'muted' }) {
+export function Icon({ name, size = 'large', tone = 'muted', style }) {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[sizes[size], useTones()[tone]]}>
+    <Text aria-hidden allowFontScaling={false} style={[sizes[size], useTones()[tone], style]}>
       {String.fromCodePoint(codePoints[name])}
     </Text>
   );

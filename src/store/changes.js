@@ -12,6 +12,25 @@ export const recordsChanged = createAction('recordsChanged', (changes, outcome) 
 /** Swaps in all data at once. A slice that is left out becomes empty. */
 export const dataReplaced = createAction('dataReplaced');
 
+// Searches from the newest record, and on from each find: what changes together lies together.
+function withUpdates(records, updates) {
+  const next = records.slice();
+  let place = records.length - 1;
+  for (const record of updates) {
+    place = nearestPlace(records, record.id, place);
+    next[place] = record;
+  }
+  return next;
+}
+
+function nearestPlace(records, id, from) {
+  for (let down = from, up = from + 1; down >= 0 || up < records.length; down -= 1, up += 1) {
+    if (down >= 0 && records[down].id === id) return down;
+    if (up < records.length && records[up].id === id) return up;
+  }
+  throw new Error(`No record has the id ${id}`);
+}
+
 /** The reducer of a list of records. It avoids Immer, whose drafts are slow on long arrays. */
 export const recordList =
   (list) =>
@@ -25,9 +44,6 @@ export const recordList =
       const removed = new Set(remove.map((record) => record.id));
       next = next.filter((record) => !removed.has(record.id));
     }
-    if (update.length > 0) {
-      const updated = new Map(update.map((record) => [record.id, record]));
-      next = next.map((record) => updated.get(record.id) ?? record);
-    }
+    if (update.length > 0) next = withUpdates(next, update);
     return add.length > 0 ? next.concat(add) : next;
   };

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useState } from 'react';
+import { createContext, startTransition, useContext, useMemo, useState } from 'react';
 import { useServices } from '../../services';
 import { spoken } from '../../strings/common';
 import { describeError } from '../../strings/problems';
@@ -19,7 +19,10 @@ export function FeedbackHost({ children }) {
 
   const feedback = useMemo(() => {
     function toast(message, extras = {}) {
-      setLatest(({ count }) => ({ count: count + 1, content: { message, ...extras } }));
+      // A transition, so that the change which the toast is about is drawn first.
+      startTransition(() =>
+        setLatest(({ count }) => ({ count: count + 1, content: { message, ...extras } })),
+      );
       screenReader.announce(spoken(message, extras.detail));
     }
     return {

@@ -42,8 +42,8 @@ export const markStep = (shownStep, done) =>
     if (step.done === done) return undefined;
     const wasLastStep =
       done &&
-      isActive(selectGoal(state, step.goalId)) &&
-      selectSteps(state, step.goalId).every((other) => other.done || other === step);
+      selectSteps(state, step.goalId).every((other) => other.done || other === step) &&
+      isActive(selectGoal(state, step.goalId));
     return recordsChanged(
       {
         subGoals: { update: [{ ...step, done, doneAt: done ? moment.now : null }] },

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { daysOfMonth, monthOf, monthsOfYear, yearOf } from '../../rules/days';
 import { ascending, byDateNewestFirst } from '../../rules/order';
 import { GOAL_COMPLETED, STEP_COMPLETED } from '../../rules/records';
@@ -22,6 +22,7 @@ export const selectMonth = createSelector(
     return {
       checkIns: checkIns.length,
       completions: completions.length,
+      goals: completions.filter(({ kind }) => kind === GOAL_COMPLETED).length,
       days: daysOfMonth(month).map((day) => ({
         day,
         checkIn: checkedIn.has(day),
@@ -43,19 +44,29 @@ const eachMonth = (selectOfMonth) =>
     (_, index) => (state, year) => selectOfMonth(state, monthsOfYear(year)[index]),
   );
 
+const total = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
+const newestFirst = weakMapMemoize((records) => [...records].sort(byDateNewestFirst));
+
+/** Newest first, as the `length` and `slice` that a paged list needs. Only months that it reaches are sorted. */
 export const selectYearAchievements = createSelector(
   eachMonth(selectAchievementsOfMonth),
-  (...months) => months.reverse().flatMap((month) => [...month].sort(byDateNewestFirst)),
-);
-
-export const selectYearCounts = createSelector(
-  [selectYearAchievements, ...eachMonth(selectCheckInsOfMonth)],
-  (achievements, ...checkInsByMonth) => ({
-    checkIns: checkInsByMonth.flat().length,
-    steps: achievements.filter(({ kind }) => kind === STEP_COMPLETED).length,
-    goals: achievements.filter(({ kind }) => kind === GOAL_COMPLETED).length,
+  (...months) => ({
+    length: total(months, 'length'),
+    slice: (start, end) =>
+      months
+        .reduceRight(
+          (taken, month) => (taken.length < end ? taken.concat(newestFirst(month)) : taken),
+          [],
+        )
+        .slice(start, end),
   }),
 );
+
+export const selectYearCounts = createSelector(eachMonth(selectMonth), (...months) => ({
+  checkIns: total(months, 'checkIns'),
+  steps: total(months, 'completions') - total(months, 'goals'),
+  goals: total(months, 'goals'),
+}));
 
 /** A run that crosses New Year counts whole in both years. */
 export const selectLongestRuns = createSelector([selectRuns, argument], (runs, year) =>

@@ -8,10 +8,10 @@ import { monthsOfYear } from '../../../rules/days';
 import { selectMonth } from '../../../store/derived/history';
 import { dates } from '../../../strings/dates';
 import { yearText } from '../../../strings/year';
-import { layout, themedStyles } from '../../../theme';
+import { themedStyles } from '../../../theme';
 
 const LONGEST_MONTH = 31;
-const STAR = <Icon name="star" size="speck" tone="onFill" />;
+const STAR = { name: 'star', size: 'speck', tone: 'onFill' };
 
 function fillOf({ day, checkIn, completion }, today) {
   if (checkIn) return 'checkedIn';
@@ -35,10 +35,11 @@ function MonthRow({ month, today }) {
       </Text>
       {Array.from({ length: LONGEST_MONTH }, (_, index) => {
         const marks = summary.days[index];
-        return (
-          <View key={index} style={[styles.day, marks && styles[fillOf(marks, today)]]}>
-            {marks?.completion && STAR}
-          </View>
+        const style = [styles.day, marks && styles[fillOf(marks, today)]];
+        return marks?.completion ? (
+          <Icon key={index} {...STAR} style={[style, styles.star]} />
+        ) : (
+          <View key={index} style={style} />
         );
       })}
     </View>
@@ -57,7 +58,7 @@ export function YearGrid({ year, today }) {
         entries={{
           [yearText.checkIn]: <View style={[styles.swatch, styles.checkedIn]} />,
           [yearText.completion]: (
-            <View style={[layout.centered, styles.swatch, styles.checkedIn]}>{STAR}</View>
+            <Icon {...STAR} style={[styles.swatch, styles.checkedIn, styles.star]} />
           ),
         }}
       />
@@ -69,7 +70,8 @@ const useStyles = themedStyles((colors) => ({
   card: { gap: 1, paddingHorizontal: 10 },
   month: { flexDirection: 'row', alignItems: 'center', gap: 1.5 },
   name: { width: 29 },
-  day: { flex: 1, height: 14, alignItems: 'center', justifyContent: 'center', borderRadius: 2.5 },
+  day: { flex: 1, height: 14, borderRadius: 2.5 },
+  star: { lineHeight: 14, textAlign: 'center', overflow: 'hidden' },
   checkedIn: { backgroundColor: colors.progress },
   completed: { backgroundColor: colors.outline },
   today: {

@@ -1,5 +1,6 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBriefState } from './useBriefState';
 
 const DOUBLE_TAP_MS = 300;
 const REACH = 32;
@@ -14,12 +15,7 @@ export const useDoubleTapGuard = () => useContext(GuardContext);
  * whatever the first brought there: a new screen, the next row, or what lay under a sheet.
  */
 export function DoubleTapGuard({ children }) {
-  const [place, setPlace] = useState(null);
-  useEffect(() => {
-    if (!place) return undefined;
-    const timer = setTimeout(() => setPlace(null), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [place]);
+  const [place, setPlace] = useBriefState(DOUBLE_TAP_MS);
 
   return (
     <GuardContext value={setPlace}>

@@ -131,7 +131,8 @@ async function playAndCheck(platform, moves) {
     checkRecords(shown);
     checkSelectors(world.store.getState(), world.clock.day);
     expect(await dataOnDisk(world.storage)).toEqual({ drafts, ...shown });
-    expect(decodeBackup(Buffer.from(encodeBackup(shown, NOW)).toString()).data).toEqual(shown);
+    const file = Buffer.from(encodeBackup(shown, NOW));
+    expect(decodeBackup(file.toString(), file.length).data).toEqual(shown);
   }
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useLook } from '../../theme';
-import { useIsFresh } from '../useIsFresh';
+import { useBriefState } from '../useBriefState';
 
 const PIECES = 32;
 const LONGEST_MS = 1900;
@@ -34,7 +34,8 @@ function flight(index, { width, height }) {
 export function Confetti() {
   const { colors } = useLook();
   const screen = useWindowDimensions();
-  if (!useIsFresh(LONGEST_MS)) return null;
+  const [isFlying] = useBriefState(LONGEST_MS, true);
+  if (!isFlying) return null;
 
   return (
     <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.sky]}>

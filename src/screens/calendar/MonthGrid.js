@@ -2,7 +2,7 @@ import { memo, useCallback, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { useSelector } from 'react-redux';
-import { monthOf } from '../../rules/days';
+import { dayInMonth, monthOf } from '../../rules/days';
 import { selectWeekStart } from '../../store/settings';
 import { DayCell } from './DayCell';
 import { MonthHeading } from './MonthHeading';
@@ -31,7 +31,7 @@ export const MonthGrid = memo(function MonthGrid({ firstMonth, onMonth, onDay })
     <SwipeArea onSwipe={(count) => shift.current(count)}>
       <Calendar
         testID="month"
-        current={`${firstMonth}-15`} // No zone can push mid-month into another.
+        current={dayInMonth(firstMonth, 15)} // No zone can push mid-month into another.
         firstDay={firstWeekday}
         customHeader={drawHeading}
         dayComponent={drawDay}

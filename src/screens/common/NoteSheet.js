@@ -23,6 +23,7 @@ export function NoteSheet({ checkIn, close }) {
   const form = useForm({ note: checkIn.note ?? '' }, (values) =>
     checkNote(values, { stored: checkIn }),
   );
+  const noteField = form.field('note');
 
   async function save() {
     if (await form.submit(({ note }) => commit(saveNote(checkIn.date, note)))) close();
@@ -55,7 +56,7 @@ export function NoteSheet({ checkIn, close }) {
       onDismiss={useCarefulDismiss(form.isDirty, close)}
       footer={
         <>
-          <FieldError message={form.field('note').error} />
+          <FieldError message={noteField.error} />
           <Button label={common.save} onPress={save} />
           {checkIn.date === today && (
             <Button kind="link" icon="undo" label={noteText.undo} onPress={undo} />
@@ -63,13 +64,7 @@ export function NoteSheet({ checkIn, close }) {
         </>
       }
     >
-      <TextField
-        {...form.field('note')}
-        label={noteText.field}
-        lines={3}
-        errorElsewhere
-        autoFocus
-      />
+      <TextField {...noteField} label={noteText.field} lines={3} errorElsewhere autoFocus />
     </Sheet>
   );
 }

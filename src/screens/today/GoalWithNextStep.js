@@ -1,10 +1,11 @@
-import { memo, useEffect, useState } from 'react';
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Rule } from '../../components/Card';
 import { dueNote } from '../../components/dueNote';
 import { useFeedback } from '../../components/feedback/FeedbackHost';
 import { ListRow, TickRow } from '../../components/ListRow';
 import { useOverlay } from '../../components/overlays/OverlayHost';
+import { useBriefState } from '../../components/useBriefState';
 import { nextStep } from '../../rules/goals';
 import { selectSteps } from '../../store/subGoals';
 import { selectToday } from '../../store/today';
@@ -24,13 +25,7 @@ function NextStep({ goal }) {
   const { tick, complete } = useGoalProgress(goal);
   const today = useSelector(selectToday);
   const steps = useSelector((state) => selectSteps(state, goal.id));
-  const [lingeringId, setLingeringId] = useState(null);
-
-  useEffect(() => {
-    if (lingeringId === null) return undefined;
-    const timer = setTimeout(() => setLingeringId(null), LINGER_MS);
-    return () => clearTimeout(timer);
-  }, [lingeringId]);
+  const [lingeringId, setLingeringId] = useBriefState(LINGER_MS);
 
   const step = steps.find(({ id }) => id === lingeringId) ?? nextStep(steps, today);
 

@@ -7,8 +7,14 @@ const REACH = 32;
 
 const GuardContext = createContext(null);
 
-/** Gives `guard({ left, top })`, for the place on the screen that was just tapped. */
-export const useDoubleTapGuard = () => useContext(GuardContext);
+/** Gives `guard(event)`, for a press that has just happened. */
+export function useDoubleTapGuard() {
+  const cover = useContext(GuardContext);
+  return ({ nativeEvent: { pageX, pageY } }) => {
+    // A press by keyboard or screen reader has no place.
+    if (pageY) cover({ left: pageX, top: pageY });
+  };
+}
 
 /**
  * Covers the place of a tap for a moment, so that the second half of a double tap cannot hit

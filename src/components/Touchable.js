@@ -18,9 +18,8 @@ export function Touchable({ label, role = 'button', repeats, onPress, children, 
   const ref = useRef(null);
   const guard = useDoubleTapGuard();
 
-  function press({ nativeEvent: { pageX, pageY } }) {
-    // A press by keyboard or screen reader has no place.
-    if (pageY && !repeats) guard({ left: pageX, top: pageY });
+  function press(event) {
+    if (!repeats) guard(event);
     rememberPress(ref);
     onPress();
   }

@@ -64,3 +64,15 @@ test('a double tap on "Check in" checks in once and opens the note', async ({ ap
   await app.seesNamed('Note');
   expect((await app.stored()).checkIns).toHaveLength(1);
 });
+
+test('a double tap beside a sheet does not reach what lay under the scrim', async ({ app }) => {
+  await app.open({ data: { goals: [goal()], subGoals: steps(2) } });
+  await app.tap(/^Run 5k/);
+  await app.sees('Sub-goals');
+  const { x, y } = await app.control('Step 1', 'checkbox').boundingBox();
+  await app.tap('More');
+  const scrim = { hover: () => app.page.mouse.move(x + 20, y + 20) };
+  await doubleTap(app, scrim, () => app.seesNo('Archive'));
+  await app.tap('Back');
+  expect((await storedAfterCheckIn(app)).done).toEqual([]);
+});

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../services';
 import { layout, themedStyles, useLook } from '../../theme';
+import { useDoubleTapGuard } from '../DoubleTapGuard';
 import { AboveKeyboard } from '../keyboard/AboveKeyboard';
 import { Text } from '../Text';
 import { LayerContext } from './OverlayHost';
@@ -34,6 +35,7 @@ export function Panel({ title, onDismiss, placement, style, children }) {
   const { top } = useSafeAreaInsets();
   const { backButton, screenReader } = useServices();
   const { opener } = useContext(LayerContext);
+  const guard = useDoubleTapGuard();
 
   const onBack = useEffectEvent(() => onDismiss?.());
   useEffect(() => backButton.capture(() => onBack()), [backButton]);
@@ -52,7 +54,10 @@ export function Panel({ title, onDismiss, placement, style, children }) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onDismiss?.()}
+          onPress={(event) => {
+            guard(event);
+            onDismiss?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View

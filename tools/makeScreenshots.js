@@ -33,7 +33,6 @@ async function makeScreenshots() {
     });
     await tour(browserDriver(page), async (name) => {
       if (!WANTED.includes(name)) return;
-      await page.mouse.move(0, 0);
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: `docs/images/${name}.png` });
     });

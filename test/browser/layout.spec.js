@@ -1,6 +1,7 @@
 import { expect, test } from './fixtures';
 import { doubleText } from './largeText';
-import { awkwardYear, tourEmpty, tourFull } from './tour';
+import { awkwardYear } from './sampleYears';
+import { tourEmpty, tourFull } from './tour';
 
 // Runs in the page: names each text that leaves the screen, and each control too small for a thumb.
 function findMisfits() {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { driveStrictly, expect, test } from './fixtures';
-import { awkwardYear } from './tour';
+import { awkwardYear } from './sampleYears';
 
 test('a copy saved from one profile gives a fresh one the same records', async ({
   app,

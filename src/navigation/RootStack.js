@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'react-redux';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { useFeedback } from '../components/feedback/FeedbackHost';
 import { EntryEditor } from '../screens/diary/EntryEditor';
 import { CompletedGoals } from '../screens/goals/CompletedGoals';
 import { GoalDetail } from '../screens/goals/detail/GoalDetail';
@@ -40,6 +41,7 @@ function firstRoutes(state) {
 export function RootStack() {
   const { colors, scheme, motion } = useLook();
   const store = useStore();
+  const { screenChanged } = useFeedback();
   const [initialState] = useState(() => firstRoutes(store.getState()));
   const theme = useMemo(
     () => ({
@@ -64,6 +66,9 @@ export function RootStack() {
     >
       <Root.Navigator
         screenLayout={guarded}
+        screenListeners={({ route }) => ({
+          focus: () => screenChanged({ isStacked: route.name !== 'Tabs' }),
+        })}
         screenOptions={{
           headerShown: false,
           cardStyle: layout.fill,

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { useFeedback } from '../components/feedback/FeedbackHost';
 import { CalendarTab } from '../screens/calendar/CalendarTab';
 import { DiaryTab } from '../screens/diary/DiaryTab';
 import { GoalsTab } from '../screens/goals/GoalsTab';
@@ -27,8 +28,14 @@ const PreparedCalendar = (props) => (
 );
 
 export function Tabs() {
+  const { withdrawAction } = useFeedback();
   return (
-    <Bottom.Navigator tabBar={drawTabBar} screenLayout={guarded} screenOptions={OPTIONS}>
+    <Bottom.Navigator
+      screenListeners={{ focus: withdrawAction }}
+      tabBar={drawTabBar}
+      screenLayout={guarded}
+      screenOptions={OPTIONS}
+    >
       <Bottom.Screen name="Today" component={TodayTab} />
       <Bottom.Screen name="Goals" getComponent={() => GoalsTab} />
       <Bottom.Screen name="Calendar" component={PreparedCalendar} />

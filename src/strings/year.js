@@ -30,7 +30,8 @@ export const achievementText = {
 export const reviewText = {
   title: 'Review',
   invitation: (count) => `${counted(count, 'resolution')} from before this year`,
-  hint: (year) => `Which of these still matter in ${year}? Carrying one over keeps its steps.`,
+  hint: (year) =>
+    `Which of these still matter in ${year}? Carrying one over keeps its steps. Archived ones stay in Goals, under All.`,
   carryOver: 'Carry over',
   carriedOver: (year) => `Carried over to ${year}`,
   newDateHint: (title) => `Give “${title}” a new target date?`,

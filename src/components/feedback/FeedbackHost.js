@@ -5,6 +5,7 @@ import { describeError } from '../../strings/problems';
 import { useLook } from '../../theme';
 import { Confetti } from './Confetti';
 import { Toast } from './Toast';
+import { BarHasButtons } from './ToastCard';
 
 const FeedbackContext = createContext(null);
 
@@ -16,6 +17,7 @@ export function FeedbackHost({ children }) {
   const { motion } = useLook();
   const [latest, setLatest] = useState({ count: 0 });
   const [celebrations, setCelebrations] = useState(0);
+  const [barHasButtons, setBarHasButtons] = useState(false);
 
   const feedback = useMemo(() => {
     function toast(message, extras = {}) {
@@ -25,12 +27,20 @@ export function FeedbackHost({ children }) {
       );
       screenReader.announce(spoken(message, extras.detail));
     }
+    // An Undo is about the last change, as its screen shows it. Any later, it would do harm unseen.
+    const withdrawAction = () =>
+      setLatest((shown) => (shown.content?.action ? { count: shown.count } : shown));
     return {
       toast,
+      withdrawAction,
+      screenChanged({ isStacked }) {
+        withdrawAction();
+        setBarHasButtons(isStacked);
+      },
       report: (message, error) =>
         toast(message, { icon: 'alert-circle-outline', detail: describeError(error) }),
-      celebrate(message, extras) {
-        toast(message, { icon: 'trophy', ...extras });
+      celebrate(message) {
+        toast(message, { icon: 'trophy' });
         setCelebrations((count) => count + 1);
       },
     };
@@ -40,7 +50,9 @@ export function FeedbackHost({ children }) {
     <FeedbackContext value={feedback}>
       {children}
       {motion && celebrations > 0 && <Confetti key={`confetti ${celebrations}`} />}
-      {latest.content && <Toast key={`toast ${latest.count}`} content={latest.content} />}
+      <BarHasButtons value={barHasButtons}>
+        {latest.content && <Toast key={`toast ${latest.count}`} content={latest.content} />}
+      </BarHasButtons>
     </FeedbackContext>
   );
 }

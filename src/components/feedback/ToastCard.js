@@ -1,17 +1,31 @@
-import { View } from 'react-native';
+import { createContext, useContext } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, layout, themedStyles, TOP_BAR_HEIGHT, TOUCH_SIZE } from '../../theme';
+import {
+  GRID_TEXT_SCALE,
+  GUTTER,
+  layout,
+  themedStyles,
+  TOP_BAR_HEIGHT,
+  TOUCH_SIZE,
+} from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+export const BarHasButtons = createContext(false);
+
 // Drawn through a portal because the toast library's own container swallows taps. Here they pass
 // through everything but the action.
-export function ToastCard({ message, detail, icon = 'check-circle', action, overTitle, onHide }) {
+export function ToastCard({ message, detail, icon = 'check-circle', action, onHide }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const marginTop = overTitle ? top - 4 : top + TOP_BAR_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  // A brief toast takes the place of the screen's title, where it hides no control and no result.
+  const isBrief = !detail && fontScale <= GRID_TEXT_SCALE;
+  const isNarrow = useContext(BarHasButtons) && isBrief;
+  const place = isBrief ? isNarrow && styles.betweenButtons : styles.belowBar;
 
   function act() {
     onHide();
@@ -20,12 +34,12 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, over
 
   return (
     <Portal>
-      <View style={[layout.column, styles.place, { marginTop }]}>
+      <View style={[layout.column, styles.place, place, { marginTop: top }]}>
         <View role="alert" style={styles.toast}>
-          <View style={[layout.row, styles.words]}>
-            <Icon name={icon} size="medium" tone="card" />
+          <View style={[layout.row, styles.words, action && styles.beforeAction]}>
+            {!(isNarrow && action) && <Icon name={icon} size="medium" tone="card" />}
             <View style={layout.fill}>
-              <Text variant="label" tone="card" numberOfLines={4}>
+              <Text variant="label" tone="card" numberOfLines={isBrief && action ? 2 : 4}>
                 {message}
               </Text>
               {detail ? (
@@ -49,7 +63,9 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, over
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { padding: GUTTER, pointerEvents: 'box-none' },
+  place: { paddingHorizontal: GUTTER, paddingTop: 8, pointerEvents: 'box-none' },
+  betweenButtons: { paddingLeft: TOUCH_SIZE, paddingRight: 2 * TOUCH_SIZE + 4 },
+  belowBar: { paddingTop: TOP_BAR_HEIGHT + GUTTER },
   toast: {
     flexDirection: 'row',
     borderRadius: 14,
@@ -58,16 +74,17 @@ const useStyles = themedStyles((colors) => ({
   },
   words: {
     flex: 1,
+    gap: 8,
     minHeight: 52,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
     pointerEvents: 'none',
   },
+  beforeAction: { paddingRight: 0 },
   action: {
-    flexGrow: 1,
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: 16,
+    paddingHorizontal: 14,
     borderRadius: 14,
   },
 }));

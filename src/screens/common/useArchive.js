@@ -1,20 +1,17 @@
-import { useFeedback } from '../../components/feedback/FeedbackHost';
 import { markGoalArchived, markGoalUnarchived } from '../../store/actions/goals';
-import { common } from '../../strings/common';
-import { detailText } from '../../strings/goals';
+import { goalsText } from '../../strings/goals';
 import { useCommit } from './useCommit';
+import { useUndoOffer } from './useUndoOffer';
 
-/** Gives `unarchive()`, and `archive()`, whose toast says where the goal went and can offer Undo. */
 export function useArchive(goal) {
   const commit = useCommit();
-  const { toast } = useFeedback();
-  const unarchive = () => commit(markGoalUnarchived(goal.id));
+  const offerUndo = useUndoOffer();
 
-  async function archive({ offersUndo } = {}) {
+  async function archive() {
     const { saved } = await commit(markGoalArchived(goal.id));
-    const action = offersUndo && { label: common.undo, onPress: unarchive };
-    if (saved) toast(detailText.archived, { icon: 'archive-outline', action });
+    if (saved)
+      offerUndo(goalsText.archived, markGoalUnarchived(goal.id), { icon: 'archive-outline' });
   }
 
-  return { archive, unarchive };
+  return { archive, unarchive: () => commit(markGoalUnarchived(goal.id)) };
 }

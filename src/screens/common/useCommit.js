@@ -6,13 +6,14 @@ import { problemText } from '../../strings/problems';
 /** The store's `commit`, with a toast when the change could not be saved. */
 export function useCommit() {
   const store = useStore();
-  const { report } = useFeedback();
+  const { report, withdrawAction } = useFeedback();
   return useCallback(
     async (action, failureMessage = problemText.notSaved) => {
       const result = await store.commit(action);
       if (!result.saved) report(failureMessage, result.error);
+      if (result.changed) withdrawAction();
       return result;
     },
-    [store, report],
+    [store, report, withdrawAction],
   );
 }

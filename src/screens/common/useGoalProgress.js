@@ -1,22 +1,29 @@
 import { useMemo } from 'react';
 import { useFeedback } from '../../components/feedback/FeedbackHost';
 import { useAsk } from '../../components/overlays/useAsk';
-import { markGoalComplete } from '../../store/actions/goals';
+import { markGoalComplete, reopenGoal } from '../../store/actions/goals';
 import { markStep } from '../../store/actions/steps';
-import { detailText } from '../../strings/goals';
+import { detailText, stepText } from '../../strings/goals';
 import { useCommit } from './useCommit';
+import { useUndoOffer } from './useUndoOffer';
 
-/** Gives `complete()` with its celebration, and `tick(step, done)`, which offers it at the last step. */
+/** Gives `complete()`, `reopen()`, and `tick(step, done)`, which offers to complete at the last step. */
 export function useGoalProgress({ id, title }) {
   const commit = useCommit();
   const { celebrate } = useFeedback();
   const { confirm } = useAsk();
+  const offerUndo = useUndoOffer();
 
   return useMemo(() => {
     async function complete() {
       const { changed } = await commit(markGoalComplete(id));
       if (changed) celebrate(detailText.completed);
       return changed;
+    }
+
+    async function reopen() {
+      const { changed, undo } = await commit(reopenGoal(id));
+      if (changed && undo) offerUndo(detailText.reopened, undo);
     }
 
     const offerToComplete = () =>
@@ -29,12 +36,13 @@ export function useGoalProgress({ id, title }) {
       });
 
     async function tick(step, done) {
-      const { changed, wasLastStep } = await commit(markStep(step, done));
+      const { changed, wasLastStep, undo } = await commit(markStep(step, done));
+      if (changed && undo) offerUndo(stepText.unticked, undo);
       const completedGoal =
         changed && wasLastStep && (await offerToComplete()) && (await complete());
       return { changed, completedGoal };
     }
 
-    return { complete, tick };
-  }, [id, title, commit, celebrate, confirm]);
+    return { complete, reopen, tick };
+  }, [id, title, commit, celebrate, confirm, offerUndo]);
 }

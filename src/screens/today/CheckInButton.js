@@ -44,8 +44,7 @@ export function CheckInButton() {
     if (existing) return open(NoteSheet, { checkIn: existing });
     if (!saved) return;
     setGlows((count) => count + 1);
-    // In its usual place the toast would hide the streak that it celebrates.
-    if (milestone) celebrate(todayText.milestoneReached(milestone), { overTitle: true });
+    if (milestone) celebrate(todayText.milestoneReached(milestone));
     else screenReader.announce(todayText.checkedIn(selectStreak(store.getState())));
   }
 

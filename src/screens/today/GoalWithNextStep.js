@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Rule } from '../../components/Card';
 import { dueNote } from '../../components/dueNote';
-import { useFeedback } from '../../components/feedback/FeedbackHost';
 import { ListRow, TickRow } from '../../components/ListRow';
 import { useOverlay } from '../../components/overlays/OverlayHost';
 import { useBriefState } from '../../components/useBriefState';
 import { nextStep } from '../../rules/goals';
+import { markStep } from '../../store/actions/steps';
 import { selectSteps } from '../../store/subGoals';
 import { selectToday } from '../../store/today';
 import { common } from '../../strings/common';
@@ -15,13 +15,14 @@ import { todayText } from '../../strings/today';
 import { GoalRow } from '../common/GoalRow';
 import { AddStepSheet } from '../common/StepSheets';
 import { useGoalProgress } from '../common/useGoalProgress';
+import { useUndoOffer } from '../common/useUndoOffer';
 
 // A ticked step stays in its place this long, to be seen, and to take a slow second tap.
 const LINGER_MS = 900;
 
 function NextStep({ goal }) {
   const open = useOverlay();
-  const { toast } = useFeedback();
+  const offerUndo = useUndoOffer();
   const { tick, complete } = useGoalProgress(goal);
   const today = useSelector(selectToday);
   const steps = useSelector((state) => selectSteps(state, goal.id));
@@ -33,8 +34,7 @@ function NextStep({ goal }) {
     if (step.done) return;
     setLingeringId(step.id);
     const { changed, completedGoal } = await tick(step, true);
-    const action = { label: common.undo, onPress: () => tick(step, false) };
-    if (changed && !completedGoal) toast(todayText.stepDone(step.title), { action });
+    if (changed && !completedGoal) offerUndo(todayText.stepDone(step.title), markStep(step, false));
   }
 
   if (steps.length === 0) {

@@ -6,3 +6,7 @@ export const award = ({ today, now, newId }, { kind, refId = null, date = today 
   date,
   createdAt: now,
 });
+
+/** True if earning these again could not bring their dates back. */
+export const isAnyOfAnotherDay = (achievements, { today }) =>
+  achievements.some(({ date }) => date !== today);

@@ -1,11 +1,11 @@
 import { yearOf } from '../../rules/days';
-import { hasPassed, isActive, isArchived } from '../../rules/goals';
+import { hasPassed, isActive, isArchived, isCompleted } from '../../rules/goals';
 import { GOAL_COMPLETED, STEP_COMPLETED } from '../../rules/records';
 import { selectCompletions } from '../achievements';
 import { recordsChanged } from '../changes';
-import { selectGoal } from '../goals';
+import { completionTime, selectGoal } from '../goals';
 import { selectSteps } from '../subGoals';
-import { award } from './award';
+import { award, isAnyOfAnotherDay } from './award';
 
 const editableFields = ({ title, description, category, year, targetDate }) => ({
   title: title.trim(),
@@ -21,7 +21,9 @@ const revised = (goal, fields, { now }) => ({ update: [{ ...goal, ...fields, upd
 const onGoal = (goalId, plan) => (state, moment) => {
   const goal = selectGoal(state, goalId);
   const changes = goal && plan(goal, moment, state);
-  return changes ? recordsChanged(changes) : undefined;
+  if (!changes) return undefined;
+  const { outcome, ...lists } = changes;
+  return recordsChanged(lists, outcome);
 };
 
 /** Outcome: the new `goalId`. */
@@ -44,24 +46,40 @@ export const reviseGoal = (goalId, fields) =>
     goals: revised(goal, editableFields({ ...goal, ...fields }), moment),
   }));
 
-export const markGoalComplete = (goalId) =>
+const completeAs = (goalId, completedAt, achievements) =>
   onGoal(
     goalId,
-    (goal, moment) =>
+    (goal, moment, state) =>
       isActive(goal) && {
-        goals: revised(goal, { status: 'completed', completedAt: moment.now }, moment),
-        achievements: { add: [award(moment, { kind: GOAL_COMPLETED, refId: goalId })] },
+        goals: revised(goal, { status: 'completed', completedAt }, moment),
+        achievements: { remove: selectCompletions(state, GOAL_COMPLETED, goal), add: achievements },
       },
   );
 
-export const reopenGoal = (goalId) =>
-  onGoal(goalId, (goal, moment, state) => ({
-    goals: revised(goal, { status: 'active', completedAt: null }, moment),
-    achievements: { remove: selectCompletions(state, GOAL_COMPLETED, goal) },
-  }));
+export const markGoalComplete = (goalId) => (state, moment) => {
+  const won = award(moment, { kind: GOAL_COMPLETED, refId: goalId });
+  return completeAs(goalId, moment.now, [won])(state, moment);
+};
 
+/** Outcome: the action `undo`, when this drops the date of an earlier day. */
+export const reopenGoal = (goalId) =>
+  onGoal(goalId, (goal, moment, state) => {
+    const dropped = selectCompletions(state, GOAL_COMPLETED, goal);
+    const undo =
+      isAnyOfAnotherDay(dropped, moment) && completeAs(goalId, goal.completedAt, dropped);
+    return {
+      goals: revised(goal, { status: 'active', completedAt: null }, moment),
+      achievements: { remove: dropped },
+      outcome: { undo },
+    };
+  });
+
+// In the archive only `completedAt` tells a win, and a restored goal's may disagree with its status.
 export const markGoalArchived = (goalId) =>
-  onGoal(goalId, (goal, moment) => ({ goals: revised(goal, { status: 'archived' }, moment) }));
+  onGoal(goalId, (goal, moment) => {
+    const completedAt = isCompleted(goal) ? completionTime(goal) : null;
+    return { goals: revised(goal, { status: 'archived', completedAt }, moment) };
+  });
 
 export const markGoalUnarchived = (goalId) =>
   onGoal(

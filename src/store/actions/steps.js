@@ -4,7 +4,7 @@ import { selectCompletions } from '../achievements';
 import { recordsChanged } from '../changes';
 import { selectGoal } from '../goals';
 import { selectSameStep, selectSteps } from '../subGoals';
-import { award } from './award';
+import { award, isAnyOfAnotherDay } from './award';
 
 /** An action on a step as it is now, which does nothing once the step is gone. */
 const onStep = (shownStep, plan) => (state, moment) => {
@@ -36,7 +36,20 @@ export const reviseStep = (shownStep, { title, targetDate }) =>
     recordsChanged({ subGoals: { update: [{ ...step, title: title.trim(), targetDate }] } }),
   );
 
-/** Outcome: `wasLastStep` when this leaves an active goal with nothing open. */
+const putTickBack = (doneStep, achievements) =>
+  onStep(doneStep, (step) =>
+    step.done
+      ? undefined
+      : recordsChanged({
+          subGoals: { update: [{ ...step, done: true, doneAt: doneStep.doneAt }] },
+          achievements: { add: achievements },
+        }),
+  );
+
+/**
+ * Outcome: `wasLastStep` when this leaves an active goal with nothing open, and the action `undo`
+ * when it drops the date of an earlier day.
+ */
 export const markStep = (shownStep, done) =>
   onStep(shownStep, (step, state, moment) => {
     if (step.done === done) return undefined;
@@ -44,15 +57,16 @@ export const markStep = (shownStep, done) =>
       done &&
       selectSteps(state, step.goalId).every((other) => other.done || other === step) &&
       isActive(selectGoal(state, step.goalId));
+    const dropped = selectCompletions(state, STEP_COMPLETED, step);
     return recordsChanged(
       {
         subGoals: { update: [{ ...step, done, doneAt: done ? moment.now : null }] },
         achievements: {
-          remove: selectCompletions(state, STEP_COMPLETED, step),
+          remove: dropped,
           add: done ? [award(moment, { kind: STEP_COMPLETED, refId: step.id })] : [],
         },
       },
-      { wasLastStep },
+      { wasLastStep, undo: isAnyOfAnotherDay(dropped, moment) && putTickBack(step, dropped) },
     );
   });
 

@@ -1,28 +1,23 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { isActive, isArchived } from '../../../rules/goals';
-import { reopenGoal } from '../../../store/actions/goals';
 import { selectGoal } from '../../../store/goals';
 import { detailText } from '../../../strings/goals';
-import { useCommit } from '../../common/useCommit';
 import { useGoalProgress } from '../../common/useGoalProgress';
 import { GoalActions } from './GoalActions';
 import { GoalSummary } from './GoalSummary';
 import { StepList } from './StepList';
 
-function StatusButton({ goal }) {
-  const commit = useCommit();
-  const { complete } = useGoalProgress(goal);
+function StatusFooter({ goal }) {
+  const { complete, reopen } = useGoalProgress(goal);
+  if (isArchived(goal))
+    return <ListRow icon="archive-outline" tone="muted" title={detailText.archived} />;
   const button = isActive(goal)
     ? { kind: 'success', icon: 'trophy', label: detailText.markComplete, onPress: complete }
-    : {
-        kind: 'tonal',
-        icon: 'undo',
-        label: detailText.reopen,
-        onPress: () => commit(reopenGoal(goal.id)),
-      };
+    : { kind: 'tonal', icon: 'undo', label: detailText.reopen, onPress: reopen };
   return <Button {...button} />;
 }
 
@@ -38,7 +33,7 @@ export function GoalDetail({ navigation, route }) {
       title={detailText.title}
       onBack={navigation.goBack}
       actions={<GoalActions goal={goal} />}
-      footer={!isArchived(goal) && <StatusButton goal={goal} />}
+      footer={<StatusFooter goal={goal} />}
     >
       <StepList goal={goal} header={<GoalSummary goal={goal} />} />
     </Screen>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { useFeedback } from '../../../components/feedback/FeedbackHost';
 import { TextField } from '../../../components/forms/TextField';
 import { useForm } from '../../../components/forms/useForm';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -12,11 +11,11 @@ import { splitStep, splitSteps, suggestSplit } from '../../../rules/split';
 import { checkSplit } from '../../../rules/validation';
 import { addSteps, removeSteps } from '../../../store/actions/steps';
 import { selectToday } from '../../../store/today';
-import { common } from '../../../strings/common';
 import { dates } from '../../../strings/dates';
 import { splitText } from '../../../strings/goals';
 import { layout, themedStyles } from '../../../theme';
 import { useCommit } from '../../common/useCommit';
+import { useUndoOffer } from '../../common/useUndoOffer';
 
 function PreviewRow({ step, today }) {
   return (
@@ -34,7 +33,7 @@ function PreviewRow({ step, today }) {
 export function SplitSheet({ goal, close }) {
   const styles = useStyles();
   const commit = useCommit();
-  const { toast } = useFeedback();
+  const offerUndo = useUndoOffer();
   const today = useSelector(selectToday);
   const form = useForm(suggestSplit(goal.title), checkSplit);
   const split = { goal, today, name: form.values.name, count: Number(form.values.count) };
@@ -42,8 +41,7 @@ export function SplitSheet({ goal, close }) {
   async function add() {
     const result = await form.submit(() => commit(addSteps(goal.id, splitSteps(split))));
     if (!result) return;
-    const action = { label: common.undo, onPress: () => commit(removeSteps(result.steps)) };
-    toast(splitText.added(split.count), { action });
+    offerUndo(splitText.added(split.count), removeSteps(result.steps));
     close();
   }
 

@@ -51,11 +51,12 @@ export function StepList({ goal, header }) {
   // Only steps that were already done fold away, so one just ticked stays under the finger.
   const [canFold] = useState(countDone(steps) > MOST_DONE_ON_SHOW);
   const [folded, setFolded] = useState(() => doneIds(canFold ? steps : []));
-  const shown = useMemo(() => steps.filter((step) => !folded.has(step.id)), [steps, folded]);
+  const isShown = useCallback((step) => !step.done || !folded.has(step.id), [folded]);
+  const shown = useMemo(() => steps.filter(isShown), [steps, isShown]);
   const foldedCount = steps.length - shown.length;
   const showOptions = useCallback(
-    (step) => open(StepOptionsSheet, { goal, step, folded }),
-    [open, goal, folded],
+    (step) => open(StepOptionsSheet, { goal, step, isShown }),
+    [open, goal, isShown],
   );
 
   const foldSwitch = canFold && steps.length > 0 && (

@@ -8,23 +8,28 @@ import { useAsk } from '../../../components/overlays/useAsk';
 import { Text } from '../../../components/Text';
 import { moveStep, removeSteps } from '../../../store/actions/steps';
 import { selectSteps } from '../../../store/subGoals';
-import { common } from '../../../strings/common';
+import { common, dotted } from '../../../strings/common';
 import { stepText } from '../../../strings/goals';
 import { EditStepSheet } from '../../common/StepSheets';
 import { useCommit } from '../../common/useCommit';
 
-/** Stays open while a step is moved, and moves it past the `folded` steps that are out of sight. */
-export function StepOptionsSheet({ goal, step, folded, close }) {
+/** Stays open while a step is moved. A move goes to the next step that `isShown`. */
+export function StepOptionsSheet({ goal, step, isShown, close }) {
   const commit = useCommit();
   const open = useOverlay();
   const { confirmDelete } = useAsk();
   const steps = useSelector((state) => selectSteps(state, goal.id));
   const isThisStep = ({ id }) => id === step.id;
-  const place = stepText.place(steps.findIndex(isThisStep) + 1, steps.length);
+  const index = steps.findIndex(isThisStep);
+  // The sheet may hide the rows, so it names the neighbour.
+  const place = dotted(
+    stepText.place(index + 1, steps.length),
+    index > 0 && stepText.after(steps[index - 1].title),
+  );
   useAnnouncement(place);
 
   function moveBy(offset) {
-    const shown = steps.filter(({ id }) => !folded.has(id));
+    const shown = steps.filter(isShown);
     const neighbour = shown[shown.findIndex(isThisStep) + offset];
     return {
       repeats: true,
@@ -46,7 +51,7 @@ export function StepOptionsSheet({ goal, step, folded, close }) {
 
   return (
     <Sheet title={step.title} body="rows" onDismiss={close}>
-      <Text variant="caption" tone="muted" style={styles.place}>
+      <Text variant="caption" tone="muted" numberOfLines={2} style={styles.place}>
         {place}
       </Text>
       <ListRow icon="pencil-outline" title={common.edit} onPress={edit} />

@@ -33,12 +33,7 @@ const GoalUnderReview = memo(function GoalUnderReview({ goal }) {
   return (
     <GoalRow goal={goal}>
       <View style={[layout.wrap, styles.answers]}>
-        <Button
-          {...aboutGoal}
-          kind="tonal"
-          label={detailText.archive}
-          onPress={() => archive({ offersUndo: true })}
-        />
+        <Button {...aboutGoal} kind="tonal" label={detailText.archive} onPress={archive} />
         <Button {...aboutGoal} label={reviewText.carryOver} onPress={carryOver} />
       </View>
     </GoalRow>

@@ -1,3 +1,4 @@
+import { isDay } from './days';
 import { hasPassed } from './goals';
 import { FEWEST_STEPS, isStepCount, MOST_STEPS } from './split';
 import { isBlank, textLength } from './text';
@@ -17,12 +18,15 @@ function textProblem(text, { limit, whenBlank, stored }) {
   return over > 0 ? { code: 'tooLong', limit, over } : undefined;
 }
 
+// A picker's year wheel goes further than the backup format does.
+const rangeProblem = (day) => (day === null || isDay(day) ? undefined : { code: 'yearOutOfRange' });
+
 const titleAndDateProblems = ({ title, targetDate }, { today, stored }, whenBlank) => ({
   title: textProblem(title, { limit: LIMITS.title, whenBlank, stored: stored?.title }),
   targetDate:
     targetDate !== stored?.targetDate && hasPassed(targetDate, today)
       ? { code: 'dateHasPassed' }
-      : undefined,
+      : rangeProblem(targetDate),
 });
 
 export const hasProblems = (problems) => Object.values(problems).some(Boolean);
@@ -56,7 +60,7 @@ export function checkEntry({ date, body }, { today, keptDates, isDateTaken, stor
   const isAhead = date > today && !keptDates.includes(date);
   const dateCode = isAhead ? 'futureEntry' : isDateTaken && 'dateTaken';
   return {
-    date: dateCode ? { code: dateCode } : undefined,
+    date: dateCode ? { code: dateCode } : rangeProblem(date),
     body: textProblem(body, { limit: LIMITS.body, whenBlank: 'noBody', stored: stored?.body }),
   };
 }

@@ -14,5 +14,8 @@ export const selectEntriesOfMonth = createLookup('diary', ({ date }) => monthOf(
 export const selectEntryOn = (state, day) =>
   selectEntriesOfMonth(state, monthOf(day)).find(({ date }) => date === day);
 
+export const selectIsDayTaken = (state, day, ownId) =>
+  (selectEntryOn(state, day)?.id ?? ownId) !== ownId;
+
 const withId = createLookup('diary', (entry) => entry.id);
 export const selectEntry = (state, id) => withId(state, id)[0];

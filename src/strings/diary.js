@@ -26,6 +26,7 @@ export const entryText = {
   unlink: (title) => `Unlink ${title}`,
   moreLinks: (count) => `and ${number(count)} more`,
   draftReopened: 'This is the text that could not be saved last time.',
+  saveDraft: 'Save this text',
 
   moveQuestion: 'Move this entry?',
   moveHint: (from, to) => `It will move from ${from} to ${to}.`,

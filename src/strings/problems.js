@@ -22,6 +22,7 @@ const WORDING = {
     `Too long by ${counted(over, 'character')}. The limit is ${number(limit)}`,
   badStepCount: ({ fewest, most }) => `Enter a whole number from ${fewest} to ${most}`,
   dateHasPassed: () => 'Choose today or a later date',
+  yearOutOfRange: () => 'Choose a year from 1000 to 9999',
   futureEntry: () => 'An entry can’t be dated in the future',
   dateTaken: () => 'That day already has an entry',
 

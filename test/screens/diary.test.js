@@ -205,6 +205,65 @@ test('a refused date does not move the entry once midnight makes it valid', asyn
   expect((await app.stored()).diary).toEqual([YESTERDAY]);
 });
 
+describe('a reopened draft of a stored entry', () => {
+  async function reopenDraft(spoil) {
+    const app = await editYesterday();
+    await spoil(app);
+    await app.fill('Entry', 'New words');
+    await app.goToBackground();
+    await app.reopen('2027-07-16T09:00Z');
+    return app;
+  }
+  const failOnce = (app) => (app.storage.faultAt = faultOn('multiSet', 'fail', 1));
+
+  test.each([
+    [['Save this text', 'Back'], 'New words'],
+    [['Back', 'Discard'], 'Precious words'],
+  ])('overwrites nothing by itself, and after %j leaves "%s"', async (taps, body) => {
+    const app = await reopenDraft(failOnce);
+    await app.wait(2000);
+    expect(await bodies(app)).toEqual(['Precious words']);
+    for (const control of taps) await app.tap(control);
+    await app.wait(2000);
+    expect(await app.stored()).toMatchObject({ diary: [{ body }], drafts: [] });
+  });
+
+  test('saves itself once it is edited', async () => {
+    const app = await reopenDraft(failOnce);
+    await app.fill('Entry', 'Newer words');
+    await app.wait(2000);
+    expect(await bodies(app)).toEqual(['Newer words']);
+  });
+
+  test('asks before it moves the entry to a date that has become valid', async () => {
+    const app = await reopenDraft(({ pickDay }) => pickDay('Date', '2027-07-16'));
+    await app.fill('Entry', 'Newer words');
+    await app.wait(2000);
+    expect((await app.stored()).diary).toEqual([YESTERDAY]);
+    for (const control of ['Save this text', 'Move', 'Back']) await app.tap(control);
+    expect((await app.stored()).diary).toMatchObject([{ date: '2027-07-16', body: 'Newer words' }]);
+  });
+});
+
+test('a refused date alone makes no draft, and "Open that entry" then asks nothing', async () => {
+  const diary = [entry('2027-07-13', 'Older words'), YESTERDAY];
+  const app = await openEditor(/^Wednesday, 14 July/, { diary });
+  await app.pickDay('Date', '2027-07-13');
+  await app.goToBackground();
+  await app.tap('Open that entry');
+  expect(app.field('Entry')).toHaveDisplayValue('Older words');
+  expect(app.storage.charactersWritten).toBe(0);
+});
+
+test('a year that a backup cannot hold is refused', async () => {
+  const app = await writeToday({});
+  await app.pickDay('Date', '0999-07-15');
+  await app.fill('Entry', 'Long ago');
+  await app.wait(2000);
+  app.sees('Choose a year from 1000 to 9999');
+  expect(await bodies(app)).toEqual([]);
+});
+
 test('deleting asks first, and a pending autosave does not bring the entry back', async () => {
   const app = await editYesterday();
   await app.fill('Entry', 'Second thoughts');

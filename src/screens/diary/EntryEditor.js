@@ -36,6 +36,11 @@ export function EntryEditor({ navigation, route }) {
     navigation.goBack();
   }
 
+  function openOther() {
+    if (entry.isWritingSaved) liftGuard();
+    navigation.replace('EntryEditor', { date: fields.date });
+  }
+
   // A new entry is not scolded for being empty.
   const bodyProblem = entry.stored || !problems.body?.unfinished ? problems.body : undefined;
   const bodyError =
@@ -67,10 +72,16 @@ export function EntryEditor({ navigation, route }) {
         </>
       }
       footer={
-        bodyError && (
+        (bodyError || entry.awaitsConsent) && (
           <>
             <FieldError message={bodyError} />
             {writeError && <Button label={common.tryAgain} onPress={entry.save} />}
+            {entry.awaitsConsent && (
+              <Button
+                label={entryText.saveDraft}
+                onPress={() => questions.changeDate(fields.date)}
+              />
+            )}
           </>
         )
       }
@@ -90,11 +101,7 @@ export function EntryEditor({ navigation, route }) {
             onChange={questions.changeDate}
           />
           {problems.date?.code === 'dateTaken' && (
-            <Button
-              kind="tonal"
-              label={entryText.openOther}
-              onPress={() => navigation.replace('EntryEditor', { date: fields.date })}
-            />
+            <Button kind="tonal" label={entryText.openOther} onPress={openOther} />
           )}
           <MoodChoice mood={fields.mood} onChange={change} />
           <TextField

@@ -5,40 +5,15 @@ import { isBlank } from '../../rules/text';
 import { checkEntry, hasProblems } from '../../rules/validation';
 import { useServices } from '../../services';
 import { dropDraft, keepDraft, removeEntry, saveEntry } from '../../store/actions/diary';
-import { selectEntry, selectEntryOn } from '../../store/diary';
-import { selectDraft } from '../../store/drafts';
-import { makeId } from '../../store/ids';
+import { selectIsDayTaken } from '../../store/diary';
 import { selectToday } from '../../store/today';
 import { useCommit } from '../common/useCommit';
+import { findOpening } from './entryOpening';
 
 const AUTOSAVE_MS = 1000;
 
-const fieldsOf = ({ date, mood = null, body = '', linkedGoalIds = [] }) => ({
-  date,
-  mood,
-  body,
-  linkedGoalIds,
-});
 const isEmpty = ({ mood, body, linkedGoalIds }) =>
   isBlank(body) && mood === null && linkedGoalIds.length === 0;
-
-/** The draft, if it is about this day's entry: opening that day must not lose it. */
-function draftFor(state, date) {
-  const draft = selectDraft(state);
-  const entry = selectEntryOn(state, date);
-  return (entry ? draft?.id === entry.id : draft?.date === date) ? draft : undefined;
-}
-
-function findOpening(state, { date, draft = draftFor(state, date) }, clock) {
-  const entry = draft ? selectEntry(state, draft.id) : selectEntryOn(state, date);
-  const stored = entry && fieldsOf(entry);
-  return {
-    id: (draft ?? entry)?.id ?? makeId(clock.now()),
-    isDraft: Boolean(draft),
-    stored,
-    fields: draft ? fieldsOf(draft) : (stored ?? fieldsOf({ date })),
-  };
-}
 
 /**
  * The entry being written, for a `date` or from a `draft`. It saves itself after a pause and when
@@ -58,7 +33,7 @@ export function useEntry(params) {
 
   // A date that was refused as lying ahead must not slip through at midnight, unasked.
   const [pickedOn, setPickedOn] = useState(() => selectToday(store.getState()));
-  const isDateTaken = useSelector((state) => (selectEntryOn(state, fields.date)?.id ?? id) !== id);
+  const isDateTaken = useSelector((state) => selectIsDayTaken(state, fields.date, id));
   const problems = checkEntry(fields, {
     today: pickedOn,
     isDateTaken,
@@ -69,6 +44,12 @@ export function useEntry(params) {
   const isSaved = shallowEqual(fields, stored);
   const isUntouched = !stored && isEmpty(fields);
   const isSettled = isSaved || isUntouched;
+  const isWritingSaved = shallowEqual({ ...fields, date: stored?.date }, stored);
+
+  // A reopened draft replaces stored words only once it is edited, and moves them only when asked.
+  const [isConfirmed, setIsConfirmed] = useState(!opening.isDraft || !opening.stored);
+  const isHeld = !isConfirmed && (fields === opening.fields || fields.date !== stored.date);
+  const canSave = !hasProblems(problems) && !isHeld;
 
   /** Resolves to `{ saved }`, which is true when nothing is left unsaved, and any write `error`. */
   async function save() {
@@ -76,13 +57,13 @@ export function useEntry(params) {
     const turn = ++latestTurn.current;
     let result = { saved: isSettled };
     // Even if it looks saved: an earlier save of other text may still be on its way.
-    if (!hasProblems(problems)) {
+    if (canSave) {
       result = await commit(saveEntry(id, fields));
       setWriteError(result.error);
       if (result.saved) setStored(fields);
     }
     if (turn === latestTurn.current && !isAbandoned.current) {
-      const needsDraft = !result.saved && !isBlank(fields.body);
+      const needsDraft = !result.saved && !isBlank(fields.body) && !isWritingSaved;
       await store.commit(needsDraft ? keepDraft(id, fields) : dropDraft(id));
     }
     return result;
@@ -99,7 +80,7 @@ export function useEntry(params) {
   useEffect(() => {
     const timer = setTimeout(() => autosave(), AUTOSAVE_MS);
     return () => clearTimeout(timer);
-  }, [fields, isSaved]);
+  }, [fields, stored]);
   useEffect(() => {
     const subscription = AppState.addEventListener(
       'change',
@@ -112,18 +93,21 @@ export function useEntry(params) {
   }, []);
 
   const change = useCallback((changes) => setFields((current) => ({ ...current, ...changes })), []);
-  const pending = hasProblems(problems) || writeError ? 'unsaved' : 'saving';
+  const pending = canSave && !writeError ? 'saving' : 'unsaved';
   return {
     fields,
     stored,
     problems,
+    isWritingSaved,
     cameFromDraft: opening.isDraft,
+    awaitsConsent: isHeld && !hasProblems(problems),
     wasStoredBefore: Boolean(opening.stored),
     status: isSaved ? 'saved' : isUntouched ? 'untouched' : pending,
     writeError: !isSettled && writeError,
     change,
     changeDate(date) {
       setPickedOn(selectToday(store.getState()));
+      setIsConfirmed(true);
       change({ date });
     },
     save,

@@ -33,7 +33,7 @@ export function useEntryQuestions(entry) {
     if (entry.stored && isBlank(entry.fields.body)) return settleEmptied();
     const cause = error
       ? describeError(error)
-      : describeProblem(entry.problems.date ?? entry.problems.body);
+      : (describeProblem(entry.problems.date ?? entry.problems.body) ?? entryText.draftReopened);
     const whatStays = entry.stored
       ? `\n\n${entryText.savedTextStays(dates.full(entry.stored.date))}`
       : '';

@@ -1,6 +1,6 @@
 import { fault } from '../../rules/fault';
 import { recordsChanged } from '../changes';
-import { selectEntry, selectEntryOn } from '../diary';
+import { selectEntry, selectIsDayTaken } from '../diary';
 import { selectGoal } from '../goals';
 
 const withoutDraftOf = (state, id) => ({ remove: state.drafts.filter((draft) => draft.id === id) });
@@ -12,7 +12,7 @@ const contentOf = ({ date, mood, body, linkedGoalIds }) =>
 export const saveEntry =
   (id, { date, mood, body, linkedGoalIds }) =>
   (state, { now }) => {
-    if ((selectEntryOn(state, date)?.id ?? id) !== id) throw fault('dateTaken');
+    if (selectIsDayTaken(state, date, id)) throw fault('dateTaken');
     const stored = selectEntry(state, id);
     const entry = {
       id,

@@ -1,8 +1,9 @@
 import { toUtcInstant } from './days';
 import { fault } from './fault';
-import { forEachList, RECORD_FIELDS, SCHEMA_VERSION, SETTINGS_FIELDS } from './records';
+import { perList, RECORD_FIELDS, SCHEMA_VERSION, SETTINGS_FIELDS } from './records';
 
 const FORMAT = 'resolutions-backup';
+export const RESCUE_FORMAT = 'yearkeep-rescue';
 export const LARGEST_BACKUP_BYTES = 200_000_000;
 
 export const encodeBackup = (data, exportedAt) =>
@@ -10,7 +11,7 @@ export const encodeBackup = (data, exportedAt) =>
     format: FORMAT,
     schemaVersion: SCHEMA_VERSION,
     exportedAt,
-    ...forEachList((list) => data[list]),
+    ...perList((list) => data[list]),
     settings: data.settings,
   });
 
@@ -57,7 +58,7 @@ function readList(file, list) {
 }
 
 function readData(file) {
-  const data = forEachList((list) => readList(file, list));
+  const data = perList((list) => readList(file, list));
   for (const list of ['checkIns', 'diary']) {
     const index = firstRepeat(data[list], 'date');
     if (index >= 0) throw fault('repeatedDay', { list, day: data[list][index].date });
@@ -74,6 +75,7 @@ function readData(file) {
 /** Checks a backup's text in full and gives `{ exportedAt, data }`, or throws the first fault. */
 export function decodeBackup(text, fileSize) {
   const file = parse(text, fileSize);
+  if (file?.format === RESCUE_FORMAT) throw fault('rescueFile');
   if (file?.format !== FORMAT) throw fault('otherFormat');
   if (!Number.isInteger(file.schemaVersion) || file.schemaVersion < 1) throw fault('noVersion');
   if (file.schemaVersion > SCHEMA_VERSION) throw fault('newerBackup');

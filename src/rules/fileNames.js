@@ -1,4 +1,7 @@
+import { addDays, isDay } from './days';
 import { ascending } from './order';
+
+export const BACKUP_PREFIX = 'backup';
 
 /** `backup-20270101-0005.json` for 00:05 on 1 January 2027. */
 export const stampedName = (prefix, { day, time }) =>
@@ -13,9 +16,26 @@ export function freeName(name, takenNames) {
   return candidate;
 }
 
+const STAMPED_NAME = /^(\w+)-(\d{4})(\d\d)(\d\d)-(\d\d)(\d\d)(?:-(\d+))?/;
+
+/** The `{ prefix, day, time, copy }` of a stamped name, or undefined for any other. */
+export function readStamp(name) {
+  const [, prefix, year, month, date, hour, minute, copy = '1'] = STAMPED_NAME.exec(name) ?? [];
+  const day = `${year}-${month}-${date}`;
+  return isDay(day) ? { prefix, day, time: `${hour}:${minute}`, copy } : undefined;
+}
+
+/** `files` come newest first. A day past tomorrow came from a wrong clock, and says nothing of age. */
+export function newestBackupDay(files, today) {
+  const tomorrow = addDays(today, 1);
+  return files
+    .map(({ name }) => readStamp(name))
+    .find((stamp) => stamp?.prefix === BACKUP_PREFIX && stamp.day <= tomorrow)?.day;
+}
+
 function ageKey(name) {
-  const [, stamp = '', copy = '1'] = /(\d{8}-\d{4})(?:-(\d+))?/.exec(name) ?? [];
-  return stamp + copy.padStart(6, '0');
+  const stamp = readStamp(name);
+  return stamp ? stamp.day + stamp.time + stamp.copy.padStart(6, '0') : '';
 }
 
 export const byStampNewestFirst = (a, b) =>

@@ -80,8 +80,8 @@ export const SETTINGS_FIELDS = {
 export const RECORD_LISTS = Object.keys(RECORD_FIELDS);
 
 /** `{ goals: make('goals'), subGoals: make('subGoals'), … }` */
-export const forEachList = (make) =>
-  Object.fromEntries(RECORD_LISTS.map((list) => [list, make(list)]));
+export const perList = (make, lists = RECORD_LISTS) =>
+  Object.fromEntries(lists.map((list) => [list, make(list)]));
 
-export const countRecords = (data) => forEachList((list) => data[list].length);
+export const countRecords = (data) => perList((list) => data[list].length);
 export const hasRecords = (data) => RECORD_LISTS.some((list) => data[list].length > 0);

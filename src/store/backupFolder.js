@@ -1,9 +1,11 @@
 import { decodeBackup, encodeBackup, LARGEST_BACKUP_BYTES } from '../rules/backupFormat';
 import { fault } from '../rules/fault';
-import { byStampNewestFirst, freeName, stampedName } from '../rules/fileNames';
+import { BACKUP_PREFIX, byStampNewestFirst, freeName, stampedName } from '../rules/fileNames';
 
-// One name for every write, so that a file left by a killed app is replaced by the next.
 const UNFINISHED = 'unfinished.tmp';
+
+/** Deletes what a write that broke off left. If that fails, the next launch tries again. */
+export const deleteUnfinished = (files) => files.delete(UNFINISHED).catch(() => {});
 
 /** The files of the backup folder, newest first, as `{ name, size, read }`. */
 export async function listBackups(files) {
@@ -21,8 +23,7 @@ export async function addToFolder({ files, clock }, prefix, text) {
     await files.write(UNFINISHED, text);
     await files.rename(UNFINISHED, name);
   } catch (error) {
-    // If this fails too, the first failure is still the one to report.
-    await files.delete(UNFINISHED).catch(() => {});
+    await deleteUnfinished(files);
     throw error;
   }
   return (await files.list()).find((file) => file.name === name);
@@ -30,7 +31,7 @@ export async function addToFolder({ files, clock }, prefix, text) {
 
 export function writeBackup(services, state, now) {
   const data = { ...state, settings: { ...state.settings, lastBackupAt: now } };
-  return addToFolder(services, 'backup', encodeBackup(data, now));
+  return addToFolder(services, BACKUP_PREFIX, encodeBackup(data, now));
 }
 
 /** Reads and checks a listed or picked file. */

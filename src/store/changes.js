@@ -1,16 +1,13 @@
 import { createAction } from '@reduxjs/toolkit';
 
-/**
- * One user action, across any slices: `{ goals: { add, update, remove }, settings: { … } }`.
- * The optional `outcome` goes back to the screen that asked.
- */
-export const recordsChanged = createAction('recordsChanged', (changes, outcome) => ({
-  payload: changes,
-  meta: outcome,
-}));
+// The optional `outcome` goes back to the screen that asked.
+const withOutcome = (payload, outcome) => ({ payload, meta: outcome });
+
+/** One user action, across any slices: `{ goals: { add, update, remove }, settings: { … } }`. */
+export const recordsChanged = createAction('recordsChanged', withOutcome);
 
 /** Swaps in all data at once. A slice that is left out becomes empty. */
-export const dataReplaced = createAction('dataReplaced');
+export const dataReplaced = createAction('dataReplaced', withOutcome);
 
 // Searches from the newest record, and on from each find: what changes together lies together.
 function withUpdates(records, updates) {

@@ -1,5 +1,6 @@
+import { RESCUE_FORMAT } from '../rules/backupFormat';
 import { addToFolder } from './backupFolder';
-import { EMPTY_STATE, KEY_PREFIX, partsAmong } from './storage/layout';
+import { EMPTY_STATE, INDEX_KEY, KEY_PREFIX, partsAmong } from './storage/layout';
 import { watchStorage } from './storage/watchdog';
 import { createWriter } from './storage/writer';
 
@@ -8,13 +9,24 @@ import { createWriter } from './storage/writer';
  * read goes to a file in the backup folder first; if that fails, nothing changes.
  */
 export async function replaceUnreadableData(services, data = {}) {
-  const storage = watchStorage(services.storage);
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-
   const values = {};
-  for (const key of keys) values[key] = await storage.getItem(key).catch(() => null);
-  await addToFolder(services, 'rescued', JSON.stringify({ format: 'yearkeep-rescue', values }));
+  let hasFailed = false;
+  // A write that failed or stalled may land all the same.
+  async function putIndexBack() {
+    if (hasFailed && values[INDEX_KEY])
+      await storage.setItem(INDEX_KEY, values[INDEX_KEY]).catch(() => {});
+  }
+  const storage = watchStorage(services.storage, putIndexBack);
 
-  const writer = createWriter(storage, { parts: partsAmong(keys) });
-  await writer.write({ ...EMPTY_STATE, ...data });
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  for (const key of keys) values[key] = await storage.getItem(key).catch(() => null);
+  await addToFolder(services, 'rescued', JSON.stringify({ format: RESCUE_FORMAT, values }));
+
+  try {
+    await createWriter(storage, { parts: partsAmong(keys) }).write({ ...EMPTY_STATE, ...data });
+  } catch (error) {
+    hasFailed = true;
+    await putIndexBack();
+    throw error;
+  }
 }

@@ -1,3 +1,7 @@
+import app from '../../app.json';
+
+export const APP_NAME = app.expo.name;
+
 export const number = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 export const noun = (count, one, many = `${one}s`) => (count === 1 ? one : many);
 export const counted = (count, one, many) => `${number(count)} ${noun(count, one, many)}`;
@@ -27,7 +31,7 @@ export const common = {
   clearDate: 'Clear date',
   clearSearch: 'Clear search',
   optionsFor: (name) => `Options for ${name}`,
-  opening: 'Opening Yearkeep',
+  opening: `Opening ${APP_NAME}`,
   discardQuestion: 'Discard changes?',
   discardWarning: 'What you entered has not been saved.',
   keepEditing: 'Keep editing',

@@ -12,6 +12,7 @@ export const dates = {
   withWeekday: nearby('cccc, d MMMM'),
   long: nearby('d MMMM'),
   short: nearby('d MMM'),
+  shortWithYear: (day) => formatDay(day, 'd MMM yyyy'),
   weekdayLetter: (day) => formatDay(day, 'ccccc'),
   monthAndYear: ofMonth('MMMM yyyy'),
   month: ofMonth('MMMM'),

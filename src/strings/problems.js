@@ -1,4 +1,4 @@
-import { counted, fileSize, number } from './common';
+import { APP_NAME, counted, fileSize, number } from './common';
 import { dates } from './dates';
 
 const RECORD_NAMES = {
@@ -27,10 +27,11 @@ const WORDING = {
   dateTaken: () => 'That day already has an entry',
 
   // Storage
-  storageStalled: () => 'The phone’s storage is not responding. Close Yearkeep and open it again.',
+  storageStalled: () =>
+    `The phone’s storage is not responding. Close ${APP_NAME} and open it again.`,
   missingData: () => 'Part of the stored data is missing.',
   damagedData: () => 'Part of the stored data is damaged.',
-  newerData: () => 'It was saved by a newer version of Yearkeep. Update the app to open it.',
+  newerData: () => `It was saved by a newer version of ${APP_NAME}. Update the app to open it.`,
 
   // Backup files
   tooLarge: ({ size, limit }) => `The file is ${fileSize(size)}. The limit is ${limit / 1e6} MB`,
@@ -38,10 +39,12 @@ const WORDING = {
   emptyFile: () => 'The file is empty',
   cutShort: () => 'The file ends too early. It may not have been copied in full',
   notJson: () => 'The file is not valid JSON',
-  otherFormat: () => 'The file is not in Yearkeep’s backup format',
+  otherFormat: () => `The file is not in ${APP_NAME}’s backup format`,
+  rescueFile: () =>
+    'This file holds what was rescued from unreadable storage, and may be the only copy of your writing. Keep it, and contact support',
   noVersion: () => 'The file has no valid “schemaVersion”',
   noExportTime: () => 'The file has no valid “exportedAt”',
-  newerBackup: () => 'Update Yearkeep, then try again',
+  newerBackup: () => `Update ${APP_NAME}, then try again`,
   missingList: ({ list }) => `The list of ${plural(list)} is missing`,
   badRecord: (where) => `${place(where)} is missing or is not a record`,
   badField: (where) => `${place(where)} has no valid “${where.field}”`,

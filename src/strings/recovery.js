@@ -1,11 +1,14 @@
+import { APP_NAME } from './common';
+
 export const recoveryText = {
-  title: 'Yearkeep',
+  title: APP_NAME,
   heading: 'Your data couldn’t be opened',
   untouched: 'Nothing has been changed.',
+  restartFirst: `If trying again does not help, quit ${APP_NAME} and reopen it.`,
   rescueHint:
     'Before you restore or erase, whatever can still be read is saved to a file in the backup folder.',
   erase: 'Erase and start again',
-  failed: 'That didn’t work. Nothing was changed',
+  failed: 'That didn’t work',
 };
 
 export const crashText = {

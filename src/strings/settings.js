@@ -1,4 +1,4 @@
-import { counted, number } from './common';
+import { APP_NAME, counted, number } from './common';
 import { dates } from './dates';
 
 export const settingsText = {
@@ -7,13 +7,13 @@ export const settingsText = {
   weekStarts: { mon: 'Monday', sun: 'Sunday' },
   helpAndData: 'Help and data',
   contactSupport: 'Contact support',
-  supportSubject: 'Yearkeep support',
+  supportSubject: `${APP_NAME} support`,
   supportBody: ({ version, system, model }) =>
     `\n\n—\nApp version: ${version}\nSystem: ${system}\nDevice: ${model}`,
   noMailApp: 'No mail app found',
   addressCopied: (address) => `${address} is on your clipboard.`,
   writeTo: (address) => `You can write to ${address}.`,
-  version: (version) => `Yearkeep ${version}`,
+  version: (version) => `${APP_NAME} ${version}`,
   promise: 'No account and no network. Your data stays on this phone.',
 };
 
@@ -26,7 +26,7 @@ export const eraseText = {
   working: 'Deleting…',
   done: 'All data deleted',
   leftovers: 'Your data is deleted, but storage still holds pieces of it',
-  leftoversHint: 'Reopen Yearkeep to clear them.',
+  leftoversHint: `Reopen ${APP_NAME} to clear them.`,
 };
 
 const age = (days) => ['today', 'yesterday'][Math.max(days, 0)] ?? `${counted(days, 'day')} ago`;
@@ -36,6 +36,7 @@ export const backupText = {
   never: 'No backup yet',
   last: (daysAgo) => `Last backup: ${age(daysAgo)}`,
   hint: 'One file holds your goals, check-ins and diary.',
+  notHere: 'Its file is not on this phone.',
   create: 'Create backup',
   created: 'Backup created',
   notCreated: 'Couldn’t create the backup',
@@ -54,6 +55,7 @@ export const restoreText = {
   none: 'There are no backups on this phone.',
   notListed: 'Couldn’t list the backups.',
   showAll: (count) => `All ${number(count)} backups`,
+  madeAt: ({ day, time }) => `${dates.shortWithYear(day)}, ${time}`,
   importFile: 'Import file',
   reading: 'Checking the backup…',
   invalid: 'Not a valid backup',
@@ -76,5 +78,6 @@ export const restoreText = {
   replace: 'Replace',
   working: 'Restoring…',
   done: 'Backup restored',
+  replacedDataIn: (name) => `What you had before is in ${name}.`,
   failed: 'Couldn’t restore. Nothing was changed',
 };

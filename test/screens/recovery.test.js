@@ -48,6 +48,33 @@ test.each(['fail', 'hang'])(
   },
 );
 
+test.each(['failLate', 'hang'])(
+  'a restore from here whose write does "%s" is taken back',
+  async (fault) => {
+    const app = await openDamaged((storage) => (storage.faultAt = faultOn('multiGet', 'fail', 1)));
+    await app.importFile(backupOf({ goals: [goal({ title: 'Restored' })] }));
+    app.storage.faultAt = faultOn('setItem', fault, 1);
+    await app.tap('Replace');
+    if (fault === 'hang') await app.wait(10_100);
+    await app.wait(100);
+    app.sees('That didn’t work');
+    app.storage.wake();
+    await app.wait(100);
+    expect(await app.stored()).toMatchObject(everyKind());
+  },
+);
+
+test('a restore from here stays when only its sweep stalls', async () => {
+  const app = await openDamaged(loseGoals);
+  await app.importFile(backupOf({ goals: [goal({ title: 'Restored' })] }));
+  app.storage.faultAt = faultOn('multiRemove', 'hang', 1);
+  await app.tap('Replace');
+  await app.wait(10_100);
+  app.storage.wake();
+  await app.wait(100);
+  expect((await app.stored()).goals).toMatchObject([{ title: 'Restored' }]);
+});
+
 test('erasing needs the word and a rescue file', async () => {
   const app = await openDamaged(loseGoals);
   async function erase() {
@@ -65,6 +92,11 @@ test('erasing needs the word and a rescue file', async () => {
   await erase();
   app.sees('No resolutions yet');
   expect([...app.storage.disk.keys()]).toEqual([INDEX]);
+
+  await app.tab('Settings');
+  app.sees('No backup yet');
+  await app.tap(/^rescued-/);
+  app.sees(/may be the only copy of your writing/);
 });
 
 test('a screen that throws still offers a backup and the other tabs', async () => {

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { common } from '../../strings/common';
 import { useOverlay } from './OverlayHost';
-import { PleaseWait, Question } from './Question';
+import { PleaseWait } from './PleaseWait';
+import { Question } from './Question';
 
 /** The standard dialogs. Those that ask resolve to true only on a yes. */
 export function useAsk() {

@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { selectCompletedGoals } from '../../store/goals';
 import { goalsText } from '../../strings/goals';
 import { drawGoalRow } from '../common/GoalRow';
-import { NoCompletedGoals } from '../common/NoGoals';
+import { NoCompletedGoals } from '../common/emptyGoalLists';
 
 export function CompletedGoals({ navigation }) {
   const goals = useSelector(selectCompletedGoals);

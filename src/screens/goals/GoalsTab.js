@@ -11,7 +11,7 @@ import { selectActiveGoals, selectCompletedGoals, selectEveryGoal } from '../../
 import { goalsText } from '../../strings/goals';
 import { themedStyles } from '../../theme';
 import { drawGoalRow } from '../common/GoalRow';
-import { NoActiveGoals, NoCompletedGoals } from '../common/NoGoals';
+import { NoActiveGoals, NoCompletedGoals } from '../common/emptyGoalLists';
 import { GoalFilters } from './GoalFilters';
 
 const SELECTORS = {

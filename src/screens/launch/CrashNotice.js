@@ -5,6 +5,7 @@ import { common } from '../../strings/common';
 import { crashText, recoveryText } from '../../strings/recovery';
 import { BackupCard } from '../settings/BackupCard';
 import { SupportRow } from '../settings/SupportRow';
+import { useBackupFolder } from '../settings/useBackupFolder';
 
 export function CrashNotice({ onRetry, ...screen }) {
   return (
@@ -16,7 +17,7 @@ export function CrashNotice({ onRetry, ...screen }) {
           hint={crashText.hint}
           action={{ label: common.tryAgain, onPress: onRetry }}
         />
-        <BackupCard />
+        <BackupCard folder={useBackupFolder()} />
         <Card flush>
           <SupportRow />
         </Card>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Card, Rule } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { useFeedback } from '../../components/feedback/FeedbackHost';
@@ -26,16 +27,25 @@ export function Recovery({ error, onRetry }) {
   const { waitFor } = useAsk();
   const { report } = useFeedback();
   const folder = useBackupFolder();
+  const [isUntouched, setIsUntouched] = useState(true);
+  // After one failed read, iOS reports that value as missing until the app restarts.
+  const hints = [
+    describeError(error),
+    isUntouched && recoveryText.untouched,
+    recoveryText.restartFirst,
+  ];
 
   async function reopen() {
     const result = await onRetry();
     if (result.error) report(recoveryText.failed, result.error);
   }
 
-  const replaceWith = (data) =>
-    replaceUnreadableData(services, data).then(reopen, (cause) =>
+  function replaceWith(data) {
+    setIsUntouched(false);
+    return replaceUnreadableData(services, data).then(reopen, (cause) =>
       report(recoveryText.failed, cause),
     );
+  }
 
   async function erase() {
     if (await open(EraseSheet)) await waitFor(eraseText.working, () => replaceWith());
@@ -47,7 +57,7 @@ export function Recovery({ error, onRetry }) {
         <EmptyState
           icon="alert-circle-outline"
           title={recoveryText.heading}
-          hint={`${describeError(error)}\n${recoveryText.untouched}`}
+          hint={hints.filter(Boolean).join('\n')}
           action={{ label: common.tryAgain, ...useTask(reopen) }}
         />
         <RestoreCard folder={folder} onReplace={replaceWith} />

@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Card, SectionTitle } from '../../components/Card';
 import { useFeedback } from '../../components/feedback/FeedbackHost';
 import { Text } from '../../components/Text';
 import { useTask } from '../../components/useTask';
-import { daysBetween } from '../../rules/days';
 import { useServices } from '../../services';
 import { createBackup } from '../../store/actions/settings';
-import { selectLastBackupAt } from '../../store/settings';
-import { selectToday } from '../../store/today';
 import { dotted, fileSize } from '../../strings/common';
 import { backupText } from '../../strings/settings';
 import { layout, themedStyles } from '../../theme';
+import { LastBackup } from './LastBackup';
 import { useSaveCopy } from './useSaveCopy';
 
 function FreshBackup({ file }) {
@@ -28,39 +26,27 @@ function FreshBackup({ file }) {
   );
 }
 
-/** `folder` is the backup list that is on show beside it, if there is one. */
 export function BackupCard({ folder }) {
   const services = useServices();
   const store = useStore();
   const { toast, report } = useFeedback();
-  const today = useSelector(selectToday);
-  const lastAt = useSelector(selectLastBackupAt);
   const [fresh, setFresh] = useState(null);
 
   const creating = useTask(async () => {
     // The file counts even if storage fails to note its time: that is when it matters most.
     const { file, error } = await store.commit(createBackup(services));
-    await folder?.refresh();
+    await folder.refresh();
     setFresh(file);
     if (file) toast(backupText.created);
     else report(backupText.notCreated, error);
   });
-  const isFreshGone = folder?.backups?.every(({ name }) => name !== fresh?.name);
+  const isFreshGone = folder.backups?.every(({ name }) => name !== fresh?.name);
 
   return (
     <>
       <SectionTitle>{backupText.heading}</SectionTitle>
       <Card style={layout.stack}>
-        <View>
-          <Text variant="strong">
-            {lastAt
-              ? backupText.last(daysBetween(services.clock.dayOf(lastAt), today))
-              : backupText.never}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {backupText.hint}
-          </Text>
-        </View>
+        <LastBackup backups={folder.backups} />
         <Button {...creating} icon="content-save-outline" label={backupText.create} />
         {fresh && !isFreshGone && <FreshBackup file={fresh} />}
       </Card>

@@ -8,8 +8,9 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { useAsk } from '../../components/overlays/useAsk';
 import { PagedList } from '../../components/PagedList';
 import { useTask } from '../../components/useTask';
+import { readStamp } from '../../rules/fileNames';
 import { useServices } from '../../services';
-import { common, fileSize } from '../../strings/common';
+import { common, dotted, fileSize } from '../../strings/common';
 import { describeError } from '../../strings/problems';
 import { backupText, restoreText } from '../../strings/settings';
 import { useRestore } from './useRestore';
@@ -19,13 +20,14 @@ const NEWEST_ON_SHOW = 4;
 const nameOf = (file) => file.name;
 
 function BackupRow({ file, onRestore, onOptions }) {
+  const stamp = readStamp(file.name);
   return (
     <WithOptions name={file.name} onOptions={() => onOptions(file)}>
       <ListRow
         icon="restore"
         iconTone="primary"
         title={file.name}
-        detail={fileSize(file.size)}
+        detail={dotted(stamp && restoreText.madeAt(stamp), fileSize(file.size))}
         onPress={() => onRestore(file)}
       />
     </WithOptions>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import app from '../../../app.json';
@@ -46,8 +47,8 @@ function EraseRow({ onErased }) {
   async function erase() {
     if (!(await commit(eraseEverything())).saved) return;
     onErased();
-    const hasLeftovers = await store.tidy();
-    if (hasLeftovers)
+    const sweepError = await store.tidy();
+    if (sweepError)
       toast(eraseText.leftovers, { icon: 'alert-circle-outline', detail: eraseText.leftoversHint });
     else toast(eraseText.done);
   }
@@ -62,15 +63,16 @@ export function SettingsTab({ navigation, route }) {
   const commit = useCommit();
   const { toast } = useFeedback();
   const folder = useBackupFolder();
+  useEffect(() => navigation.addListener('focus', folder.refresh), [navigation, folder.refresh]);
 
   // Their searches and filters were about data that is gone.
   const resetOtherTabs = () => navigation.reset({ routes: [route] });
 
   async function replaceWith(data) {
-    const { saved } = await commit(restoreBackup(services, data), restoreText.failed);
+    const { saved, safetyCopy } = await commit(restoreBackup(services, data), restoreText.failed);
     if (!saved) return;
     resetOtherTabs();
-    toast(restoreText.done);
+    toast(restoreText.done, { detail: safetyCopy && restoreText.replacedDataIn(safetyCopy.name) });
   }
 
   return (

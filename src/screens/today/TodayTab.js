@@ -7,7 +7,7 @@ import { selectActiveGoals } from '../../store/goals';
 import { selectToday } from '../../store/today';
 import { dates } from '../../strings/dates';
 import { todayText } from '../../strings/today';
-import { NoActiveGoals } from '../common/NoGoals';
+import { NoActiveGoals } from '../common/emptyGoalLists';
 import { GoalWithNextStep } from './GoalWithNextStep';
 import { ReviewInvitation } from './review/ReviewInvitation';
 import { StreakCard } from './StreakCard';

@@ -1,10 +1,16 @@
 import { hasRecords } from '../../rules/records';
-import { writeBackup } from '../backupFolder';
+import { deleteUnfinished, writeBackup } from '../backupFolder';
 import { dataReplaced, recordsChanged } from '../changes';
 
 export const chooseWeekStart = (weekStart) => () => recordsChanged({ settings: { weekStart } });
 
-// The two below write their file inside the commit queue, so it holds exactly what is stored.
+// Files are written inside the commit queue: one at a time, and holding exactly what is stored.
+
+export const clearUnfinishedBackup =
+  ({ files }) =>
+  async () => {
+    await deleteUnfinished(files);
+  };
 
 /** Outcome: the new `file`, as `{ name, size }`. */
 export const createBackup =
@@ -14,11 +20,12 @@ export const createBackup =
     return recordsChanged({ settings: { lastBackupAt: now } }, { file });
   };
 
+/** Outcome: the `safetyCopy` of what was replaced, if there was anything. */
 export const restoreBackup =
   (services, data) =>
   async (state, { now }) => {
-    if (hasRecords(state)) await writeBackup(services, state, now);
-    return dataReplaced(data);
+    const safetyCopy = hasRecords(state) ? await writeBackup(services, state, now) : undefined;
+    return dataReplaced(data, { safetyCopy });
   };
 
 export const eraseEverything = () => () => dataReplaced({});

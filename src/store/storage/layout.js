@@ -1,5 +1,5 @@
 import { fault } from '../../rules/fault';
-import { RECORD_LISTS, SCHEMA_VERSION } from '../../rules/records';
+import { perList, RECORD_LISTS, SCHEMA_VERSION } from '../../rules/records';
 import { DEFAULT_SETTINGS } from '../settings';
 
 // What the keys and the index look like. docs/data.md describes the format.
@@ -18,10 +18,9 @@ export const partsAmong = (keys) =>
     .map((key) => Number(key.slice(PART_PREFIX.length)))
     .filter(Number.isSafeInteger);
 
-export const forEachStoredList = (make) =>
-  Object.fromEntries(STORED_LISTS.map((list) => [list, make(list)]));
+export const perStoredList = (make) => perList(make, STORED_LISTS);
 
-export const EMPTY_STATE = { ...forEachStoredList(() => []), settings: DEFAULT_SETTINGS };
+export const EMPTY_STATE = { ...perStoredList(() => []), settings: DEFAULT_SETTINGS };
 
 export const partsOf = (chunks) => chunks.flatMap((chunk) => chunk.parts);
 export const lengthOf = (chunks) => chunks.reduce((sum, chunk) => sum + chunk.length, 0);
@@ -33,7 +32,7 @@ export const encodeIndex = (chunksByList, settings) =>
   JSON.stringify({
     version: SCHEMA_VERSION,
     settings,
-    lists: forEachStoredList((list) => ({
+    lists: perStoredList((list) => ({
       length: lengthOf(chunksByList[list]),
       chunks: chunksByList[list].map((chunk) => chunk.parts),
     })),

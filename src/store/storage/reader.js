@@ -1,7 +1,7 @@
 import { fault } from '../../rules/fault';
 import {
   decodeIndex,
-  forEachStoredList,
+  perStoredList,
   INDEX_KEY,
   lengthOf,
   parseStored,
@@ -26,7 +26,7 @@ async function readChunks(storage, index) {
   const listed = STORED_LISTS.flatMap((list) =>
     index.lists[list].chunks.map((parts) => ({ list, parts })),
   );
-  const chunks = forEachStoredList(() => []);
+  const chunks = perStoredList(() => []);
   for (let start = 0; start < listed.length; start += CHUNKS_PER_READ) {
     const batch = listed.slice(start, start + CHUNKS_PER_READ);
     const textByKey = new Map(await storage.multiGet(partsOf(batch).map(partKey)));
@@ -52,8 +52,6 @@ export async function readStorage(storage) {
   }
   const index = decodeIndex(indexText);
   const chunks = await readChunks(storage, index);
-  const lists = forEachStoredList((list) =>
-    [].concat(...chunks[list].map(({ records }) => records)),
-  );
+  const lists = perStoredList((list) => [].concat(...chunks[list].map(({ records }) => records)));
   return { state: { ...lists, settings: index.settings }, chunks, indexText, parts };
 }

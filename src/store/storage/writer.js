@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS } from '../settings';
 import { chunkTexts, planChunks } from './chunks';
-import { encodeIndex, forEachStoredList, INDEX_KEY, partKey, partsOf } from './layout';
+import { encodeIndex, perStoredList, INDEX_KEY, partKey, partsOf } from './layout';
 
 const CHUNKS_PER_WRITE = 32;
-const NO_CHUNKS = forEachStoredList(() => []);
+const NO_CHUNKS = perStoredList(() => []);
 const allChunks = (chunksByList) => Object.values(chunksByList).flat();
 
 /**
@@ -60,7 +60,7 @@ export function createWriter(storage, found) {
   }
 
   async function write(state) {
-    const planned = forEachStoredList((list) =>
+    const planned = perStoredList((list) =>
       state[list] === storedState?.[list]
         ? storedChunks[list]
         : planChunks(storedChunks[list], state[list]),

@@ -29,6 +29,11 @@ export const earliestDatedStep = (steps) =>
     .filter((step) => !step.done && step.targetDate !== null)
     .reduce((first, step) => (first?.targetDate <= step.targetDate ? first : step), undefined);
 
+export const countStepsPastTarget = ({ targetDate }, steps) =>
+  steps.filter(
+    (step) => !step.done && step.targetDate !== null && hasPassed(targetDate, step.targetDate),
+  ).length;
+
 export function nextStep(steps, today) {
   const earliest = earliestDatedStep(steps);
   return earliest?.targetDate <= today ? earliest : steps.find((step) => !step.done);
@@ -42,13 +47,16 @@ export function yearChoices(today, ownYear = yearOf(today)) {
   return [...new Set([ownYear, year - 1, year, year + 1])].sort((a, b) => a - b);
 }
 
+/** The year that new resolutions are for: in December, the coming one. */
+export const yearToPlan = (today) => yearOf(today) + Number(monthNumberOf(today) === 12);
+
 /** One-tap target dates. In December the last one also moves the goal to next `year`. */
 export function targetShortcuts(today, goalYear) {
-  const nextYear = yearOf(today) + 1;
+  const year = yearToPlan(today);
   const yearEnd =
-    monthNumberOf(today) === 12
-      ? { day: lastDayOfYear(nextYear), year: nextYear }
-      : { day: lastDayOfYear(Math.max(goalYear, yearOf(today))) };
+    year > yearOf(today)
+      ? { day: lastDayOfYear(year), year }
+      : { day: lastDayOfYear(Math.max(goalYear, year)) };
   return [
     { name: 'monthEnd', day: lastDayOfMonth(monthOf(today)) },
     { name: 'threeMonths', day: addMonths(today, 3) },

@@ -16,8 +16,9 @@ export function judgePace({ goal, steps, today, setOn, doneOn }) {
 
   const newYear = firstDayOfYear(goal.year);
   const start = setOn > newYear ? setOn : newYear;
-  // Last year's work must not hide this year's stall.
-  const counted = steps.filter((step) => !step.done || doneOn(step) >= start);
+  // Last year's work must not hide this year's stall. No step is older than its goal, though a
+  // change of zone can put `setOn` a day after it.
+  const counted = steps.filter((step) => !step.done || doneOn(step) >= newYear);
   const done = countDone(counted);
   const span = daysBetween(start, goal.targetDate);
   const elapsed = daysBetween(start, today);

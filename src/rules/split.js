@@ -27,9 +27,9 @@ export const splitSteps = (split) =>
 const COUNTED_THINGS = /(?:^|\s)(\d+)\s+([a-z])([a-z]+)s(?=$|[\s.,!])/i;
 const IRREGULAR_STEM = /(s|u|ie|oe|ve|sse|use|che|she|xe)$/i;
 
-/** "Read 24 books" suggests 24 steps named "Book". Plurals that need a dictionary give "Step". */
-export function suggestSplit(title) {
+/** "Read 24 books" suggests 24 steps named "Book". Plurals that need a dictionary give `plainName`. */
+export function suggestSplit(title, plainName) {
   const [, count, initial, rest] = COUNTED_THINGS.exec(title) ?? [];
-  if (!count || !isStepCount(count)) return { name: 'Step', count: '' };
-  return { name: IRREGULAR_STEM.test(rest) ? 'Step' : initial.toUpperCase() + rest, count };
+  if (!count || !isStepCount(count)) return { name: plainName, count: '' };
+  return { name: IRREGULAR_STEM.test(rest) ? plainName : initial.toUpperCase() + rest, count };
 }

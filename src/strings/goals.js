@@ -22,6 +22,7 @@ export const goalsText = {
   noneActiveHint: 'Everything is completed or archived. What comes next?',
   noMatch: 'No goals match',
   noMatchHint: 'Try other words or other filters.',
+  tryAllHint: 'Try other words or other filters, or look under All.',
   clearFilters: 'Clear search and filters',
   completedTitle: 'Completed goals',
   noneCompleted: 'Completed goals will appear here.',
@@ -65,6 +66,8 @@ export const detailText = {
   progress: 'Progress',
   setOn: (day) => `Set on ${dates.full(day)}`,
   target: (date) => `Target ${date}`,
+  stepsPastTarget: (count) =>
+    `${counted(count, 'step is', 'steps are')} due after the target date.`,
   markComplete: 'Mark complete',
   completeQuestion: 'Complete this goal too?',
   completeHint: (title) => `Every step of “${title}” is done.`,
@@ -106,6 +109,7 @@ export const stepText = {
 export const splitText = {
   title: 'Split into steps',
   name: 'Step name',
+  plainName: 'Step',
   count: 'Number of steps',
   spreadHint: 'Steps are numbered, and spread evenly up to the target date.',
   undatedHint: 'Steps are numbered. They get dates only when the goal has a target date ahead.',

@@ -14,6 +14,7 @@ export const yearText = {
     `${dates.month(month)}: ${spoken(counted(checkIns, 'check-in'), counted(completions, 'completion'))}`,
   checkIn: 'Check-in',
   completion: 'Completion',
+  both: 'Both',
   runs: 'Longest runs',
   span: (from, to = 'now') => (from === to ? from : `${from} – ${to}`),
   achievements: 'Achievements',

@@ -64,7 +64,7 @@ test.each([
   ['Save 1,200 dollars', 'Step', ''],
   ['Run 5k', 'Step', ''],
 ])('"%s" suggests a split into "%s" × "%s"', (title, name, count) => {
-  expect(suggestSplit(title)).toEqual({ name, count });
+  expect(suggestSplit(title, 'Step')).toEqual({ name, count });
 });
 
 test('one-tap target dates never lie in the past', () => {

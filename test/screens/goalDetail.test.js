@@ -158,6 +158,25 @@ test.each([
   app.sees(verdict);
 });
 
+test('a flight east does not drop the steps of a goal’s first evening from its pace', async () => {
+  const at = '2027-07-06T03:00:00.000Z';
+  const data = { goals: [goal({ createdAt: at, targetDate: '2027-07-31' })], subGoals: steps(10) };
+  const app = await openApp({ data, at, zone: 'America/Los_Angeles' });
+  await app.tap('Step 1', 'checkbox');
+  await app.reopen('2027-07-09T18:00Z', 'Europe/London');
+  await app.tap(/^Run 5k/);
+  app.sees('1 of 10 done. An even pace would be 1 by now.');
+});
+
+test('open steps that are due after the goal’s target are pointed out', async () => {
+  const dates = [null, '2027-07-25', '2027-07-26', '2027-12-31'];
+  const app = await openGoal({
+    goals: [goal({ targetDate: '2027-07-25' })],
+    subGoals: steps(4, (index) => ({ targetDate: dates[index] })),
+  });
+  app.sees('2 steps are due after the target date.');
+});
+
 test('an early start on next year’s goal says when the pace begins', async () => {
   const app = await openGoal({
     goals: [goal({ year: 2028, targetDate: '2028-12-31' })],

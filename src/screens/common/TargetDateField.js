@@ -1,7 +1,9 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Chip } from '../../components/forms/Choices';
 import { DayField } from '../../components/forms/DayField';
+import { yearOf } from '../../rules/days';
 import { targetShortcuts } from '../../rules/goals';
 import { selectToday } from '../../store/today';
 import { editorText } from '../../strings/goals';
@@ -11,14 +13,29 @@ import { layout } from '../../theme';
 export function TargetDateField({ goalYear, onYear, ...field }) {
   const today = useSelector(selectToday);
 
+  const yearMove = useRef(null);
+
   function choose({ day, year }) {
     field.onChange(day);
-    if (year) onYear?.(year);
+    if (year && year !== goalYear) {
+      yearMove.current = { from: goalYear, to: year };
+      onYear?.(year);
+    } else if (yearMove.current?.to === goalYear && (!day || yearOf(day) < goalYear)) {
+      // The choice that moved the year is taken back, and so is the move.
+      onYear(yearMove.current.from);
+      yearMove.current = null;
+    }
   }
 
   return (
     <View style={layout.stack}>
-      <DayField {...field} label={editorText.targetDate} today={today} clearable />
+      <DayField
+        {...field}
+        label={editorText.targetDate}
+        today={today}
+        clearable
+        onChange={(day) => choose({ day })}
+      />
       <View style={layout.wrap}>
         {targetShortcuts(today, goalYear).map((shortcut) => (
           <Chip

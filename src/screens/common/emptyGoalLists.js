@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
-import { yearOf } from '../../rules/days';
+import { yearToPlan } from '../../rules/goals';
 import { selectHasGoals } from '../../store/goals';
 import { selectToday } from '../../store/today';
 import { goalsText } from '../../strings/goals';
@@ -9,7 +9,7 @@ import { goalsText } from '../../strings/goals';
 export function NoActiveGoals({ offersAdding }) {
   const navigation = useNavigation();
   const hasGoals = useSelector(selectHasGoals);
-  const year = yearOf(useSelector(selectToday));
+  const year = yearToPlan(useSelector(selectToday));
   return (
     <EmptyState
       icon="flag-variant-outline"

@@ -21,13 +21,8 @@ import { TargetDateField } from '../common/TargetDateField';
 import { useCommit } from '../common/useCommit';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 
-const blankGoal = (today) => ({
-  title: '',
-  description: '',
-  category: 'Other',
-  year: yearOf(today),
-  targetDate: null,
-});
+// Until a year is chosen it is the current one, also when New Year comes while the form is open.
+const BLANK_GOAL = { title: '', description: '', category: 'Other', year: null, targetDate: null };
 
 export function GoalEditor({ navigation, route }) {
   const commit = useCommit();
@@ -35,19 +30,18 @@ export function GoalEditor({ navigation, route }) {
   const scroller = useRef(null);
   const today = useSelector(selectToday);
   const stored = useSelector((state) => route.params && selectGoal(state, route.params.goalId));
-  const form = useForm(stored ?? blankGoal(today), (values) =>
-    checkGoal(values, { today, stored }),
-  );
+  const form = useForm(stored ?? BLANK_GOAL, (values) => checkGoal(values, { today, stored }));
   const liftGuard = useLeaveGuard(form.isDirty, confirmDiscard);
-  const year = form.field('year');
+  const year = { ...form.field('year'), value: form.values.year ?? yearOf(today) };
   const years = yearChoices(today, stored?.year).map((value) => ({ value, label: String(value) }));
 
   async function save() {
-    // Save is always in view, and the first two fields may not be.
-    const { title, description } = form.problems;
+    // Save is always in view, and the field at fault may not be.
+    const { title, description, targetDate } = form.problems;
     if (title || description) scroller.current.scrollTo({ y: 0, animated: false });
+    else if (targetDate) scroller.current.scrollToEnd({ animated: false });
     const result = await form.submit((values) =>
-      commit(stored ? reviseGoal(stored.id, values) : addGoal(values)),
+      commit(stored ? reviseGoal(stored.id, values) : addGoal({ ...values, year: year.value })),
     );
     if (!result || !navigation.isFocused()) return;
     liftGuard();

@@ -52,7 +52,7 @@ export function GoalsTab({ navigation }) {
     <EmptyState
       icon="magnify"
       title={goalsText.noMatch}
-      hint={goalsText.noMatchHint}
+      hint={status === 'all' ? goalsText.noMatchHint : goalsText.tryAllHint}
       action={{ label: goalsText.clearFilters, onPress: clear }}
     />
   );

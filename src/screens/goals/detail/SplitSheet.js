@@ -35,7 +35,7 @@ export function SplitSheet({ goal, close }) {
   const commit = useCommit();
   const offerUndo = useUndoOffer();
   const today = useSelector(selectToday);
-  const form = useForm(suggestSplit(goal.title), checkSplit);
+  const form = useForm(suggestSplit(goal.title, splitText.plainName), checkSplit);
   const split = { goal, today, name: form.values.name, count: Number(form.values.count) };
 
   async function add() {

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { useForm } from '../../../components/forms/useForm';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useCarefulDismiss } from '../../../components/overlays/useAsk';
 import { Text } from '../../../components/Text';
 import { checkGoal } from '../../../rules/validation';
 import { reviseGoal } from '../../../store/actions/goals';
@@ -27,8 +28,8 @@ export function NewDateSheet({ goalId, close }) {
 
   return (
     <Sheet
-      title={reviewText.carriedOver(goal.year)}
-      onDismiss={close}
+      title={reviewText.carriedOver(form.values.year)}
+      onDismiss={useCarefulDismiss(form.isDirty, close)}
       footer={
         <>
           <Button label={common.save} disabled={!form.isDirty} onPress={save} />
@@ -39,7 +40,7 @@ export function NewDateSheet({ goalId, close }) {
       <Text tone="muted">{reviewText.newDateHint(goal.title)}</Text>
       <TargetDateField
         {...form.field('targetDate')}
-        goalYear={goal.year}
+        goalYear={form.values.year}
         onYear={form.field('year').onChange}
       />
     </Sheet>

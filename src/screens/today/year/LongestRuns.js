@@ -11,7 +11,7 @@ import { todayText } from '../../../strings/today';
 import { yearText } from '../../../strings/year';
 import { layout, themedStyles } from '../../../theme';
 
-const WIDEST_PERCENT = 55;
+const WIDEST_PERCENT = 48;
 
 export function LongestRuns({ year, today }) {
   const styles = useStyles();

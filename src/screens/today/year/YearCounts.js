@@ -22,7 +22,7 @@ export function YearCounts({ year }) {
             style={styles.count}
           >
             <Text variant="figure">{number(count)}</Text>
-            <Text variant="caption" tone="muted">
+            <Text variant="small" tone="muted">
               {unit}
             </Text>
           </View>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -11,6 +11,7 @@ import { yearText } from '../../../strings/year';
 import { themedStyles } from '../../../theme';
 
 const LONGEST_MONTH = 31;
+const NARROWEST_FOR_FULL_STARS = 380;
 const STAR = { name: 'star', size: 'speck', tone: 'onFill' };
 
 function fillOf({ day, checkIn, completion }, today) {
@@ -22,6 +23,7 @@ function fillOf({ day, checkIn, completion }, today) {
 
 function MonthRow({ month, today }) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROWEST_FOR_FULL_STARS;
   const summary = useSelector((state) => selectMonth(state, month));
   return (
     <View
@@ -37,7 +39,7 @@ function MonthRow({ month, today }) {
         const marks = summary.days[index];
         const style = [styles.day, marks && styles[fillOf(marks, today)]];
         return marks?.completion ? (
-          <Icon key={index} {...STAR} style={[style, styles.star]} />
+          <Icon key={index} {...STAR} style={[style, styles.star, isNarrow && styles.smallStar]} />
         ) : (
           <View key={index} style={style} />
         );
@@ -58,6 +60,9 @@ export function YearGrid({ year, today }) {
         entries={{
           [yearText.checkIn]: <View style={[styles.swatch, styles.checkedIn]} />,
           [yearText.completion]: (
+            <Icon {...STAR} style={[styles.swatch, styles.completed, styles.star]} />
+          ),
+          [yearText.both]: (
             <Icon {...STAR} style={[styles.swatch, styles.checkedIn, styles.star]} />
           ),
         }}
@@ -72,6 +77,7 @@ const useStyles = themedStyles((colors) => ({
   name: { width: 29 },
   day: { flex: 1, height: 14, borderRadius: 2.5 },
   star: { lineHeight: 14, textAlign: 'center', overflow: 'hidden' },
+  smallStar: { fontSize: 7 },
   checkedIn: { backgroundColor: colors.progress },
   completed: { backgroundColor: colors.outline },
   today: {

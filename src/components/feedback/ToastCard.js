@@ -2,17 +2,12 @@ import { createContext, useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  GRID_TEXT_SCALE,
-  GUTTER,
-  layout,
-  themedStyles,
-  TOP_BAR_HEIGHT,
-  TOUCH_SIZE,
-} from '../../theme';
+import { GUTTER, layout, themedStyles, TOP_BAR_HEIGHT, TOUCH_SIZE } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const LARGEST_SCALE_IN_BAR = 1.2;
 
 export const BarHasButtons = createContext(false);
 
@@ -23,7 +18,7 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
   const { top } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   // A brief toast takes the place of the screen's title, where it hides no control and no result.
-  const isBrief = !detail && fontScale <= GRID_TEXT_SCALE;
+  const isBrief = !detail && fontScale <= LARGEST_SCALE_IN_BAR;
   const isNarrow = useContext(BarHasButtons) && isBrief;
   const place = isBrief ? isNarrow && styles.betweenButtons : styles.belowBar;
 

@@ -47,6 +47,7 @@ export const utcDayOf = (millis) => DateTime.fromMillis(millis, FIXED).toISODate
 export const utcNoonOf = (day) => (dayNumber(day) + 0.5) * DAY_MS;
 export const addDays = (day, count) => utcDayOf((dayNumber(day) + count) * DAY_MS);
 export const addMonths = (day, months) => toDateTime(day).plus({ months }).toISODate();
+export const shiftMonth = (month, count) => monthOf(addMonths(dayInMonth(month, 1), count));
 export const lastDayOfMonth = (month) => dayInMonth(month, monthFacts(month).length);
 
 export const daysOfMonth = (month) =>

@@ -64,6 +64,8 @@ test('a swipe turns the month', async ({ app, page }) => {
   }
   await swipe([70, 120, 170, 220, 270, 320]);
   await app.sees('September 2027');
+  await expect(app.control(/ 2027$/)).toHaveCount(30);
+  await expect(app.control(/ September 2027$/)).toHaveCount(30);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 

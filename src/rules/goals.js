@@ -47,16 +47,13 @@ export function yearChoices(today, ownYear = yearOf(today)) {
   return [...new Set([ownYear, year - 1, year, year + 1])].sort((a, b) => a - b);
 }
 
-/** The year that new resolutions are for: in December, the coming one. */
-export const yearToPlan = (today) => yearOf(today) + Number(monthNumberOf(today) === 12);
-
 /** One-tap target dates. In December the last one also moves the goal to next `year`. */
 export function targetShortcuts(today, goalYear) {
-  const year = yearToPlan(today);
+  const nextYear = yearOf(today) + 1;
   const yearEnd =
-    year > yearOf(today)
-      ? { day: lastDayOfYear(year), year }
-      : { day: lastDayOfYear(Math.max(goalYear, year)) };
+    monthNumberOf(today) === 12
+      ? { day: lastDayOfYear(nextYear), year: nextYear }
+      : { day: lastDayOfYear(Math.max(goalYear, yearOf(today))) };
   return [
     { name: 'monthEnd', day: lastDayOfMonth(monthOf(today)) },
     { name: 'threeMonths', day: addMonths(today, 3) },

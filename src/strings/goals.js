@@ -18,6 +18,7 @@ export const goalsText = {
 
   none: 'No resolutions yet',
   noneHint: (year) => `What would make ${year} a good year? Name it, then break it into steps.`,
+  decemberHint: 'What would you like to achieve? Name it, then break it into steps.',
   noneActive: 'No active resolutions',
   noneActiveHint: 'Everything is completed or archived. What comes next?',
   noMatch: 'No goals match',

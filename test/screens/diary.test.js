@@ -221,6 +221,7 @@ describe('a reopened draft of a stored entry', () => {
     [['Back', 'Discard'], 'Precious words'],
   ])('overwrites nothing by itself, and after %j leaves "%s"', async (taps, body) => {
     const app = await reopenDraft(failOnce);
+    await app.tap('Mood 4 of 5: Good', 'radio');
     await app.wait(2000);
     expect(await bodies(app)).toEqual(['Precious words']);
     for (const control of taps) await app.tap(control);
@@ -233,6 +234,7 @@ describe('a reopened draft of a stored entry', () => {
     await app.fill('Entry', 'Newer words');
     await app.wait(2000);
     expect(await bodies(app)).toEqual(['Newer words']);
+    app.seesNo(/could not be saved/);
   });
 
   test('asks before it moves the entry to a date that has become valid', async () => {

@@ -64,6 +64,24 @@ test.each(['failLate', 'hang'])(
   },
 );
 
+test('a second restore from here waits until the stalled first has answered', async () => {
+  const app = await openDamaged(loseGoals);
+  async function restore() {
+    await app.importFile(backupOf({ goals: [goal({ title: 'Restored' })] }));
+    await app.tap('Replace');
+    await app.wait(100);
+  }
+  app.storage.faultAt = faultOn('multiSet', 'hang', 1);
+  await restore();
+  await app.wait(10_100);
+  await restore();
+  app.seesNo('Restored');
+  app.storage.wake();
+  await restore();
+  await app.reopen();
+  app.sees('Restored');
+});
+
 test('a restore from here stays when only its sweep stalls', async () => {
   const app = await openDamaged(loseGoals);
   await app.importFile(backupOf({ goals: [goal({ title: 'Restored' })] }));

@@ -25,11 +25,14 @@ test('the Undo of an earlier step is gone when the last one asks to complete the
   app.seesNo('Undo');
 });
 
-test('a split cannot be undone once one of its steps is ticked', async () => {
+test.each([
+  ['one of its steps is ticked', (app) => app.tap('Book 1', 'checkbox')],
+  ['a sheet opens', (app) => app.tap('Options for Book 1')],
+])('a split cannot be undone once %s', async (_, moveOn) => {
   const app = await openApp({ data: { goals: [goal({ title: 'Read 4 books' })] } });
   for (const control of [/^Read/, 'Split into steps', 'Add steps']) await app.tap(control);
   app.sees('Undo');
-  await app.tap('Book 1', 'checkbox');
+  await moveOn(app);
   app.seesNo('Undo');
 });
 

@@ -18,7 +18,9 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
   const { top } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   // A brief toast takes the place of the screen's title, where it hides no control and no result.
-  const isBrief = !detail && fontScale <= LARGEST_SCALE_IN_BAR;
+  // One with an action always does, because anywhere else the action could lie over a control.
+  const isBrief = Boolean(action) || (!detail && fontScale <= LARGEST_SCALE_IN_BAR);
+  const scaling = isBrief && { maxFontSizeMultiplier: LARGEST_SCALE_IN_BAR };
   const isNarrow = useContext(BarHasButtons) && isBrief;
   const place = isBrief ? isNarrow && styles.betweenButtons : styles.belowBar;
 
@@ -34,7 +36,7 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
           <View style={[layout.row, styles.words, action && styles.beforeAction]}>
             {!(isNarrow && action) && <Icon name={icon} size="medium" tone="card" />}
             <View style={layout.fill}>
-              <Text variant="label" tone="card" numberOfLines={isBrief && action ? 2 : 4}>
+              <Text {...scaling} variant="label" tone="card" numberOfLines={action ? 2 : 4}>
                 {message}
               </Text>
               {detail ? (
@@ -46,7 +48,7 @@ export function ToastCard({ message, detail, icon = 'check-circle', action, onHi
           </View>
           {action && (
             <Touchable label={action.label} onPress={act} style={styles.action}>
-              <Text variant="strong" tone="primarySoft">
+              <Text {...scaling} variant="strong" tone="primarySoft">
                 {action.label}
               </Text>
             </Touchable>

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { layout } from '../../theme';
+import { useFeedback } from '../feedback/FeedbackHost';
 import { lastPressedControl } from '../Touchable';
 
 const OverlayContext = createContext(null);
@@ -24,6 +25,7 @@ function Coverable({ covered, style, children }) {
 // Overlays are ordinary views, not native modals, so toasts show above them and one can follow
 // another at once.
 export function OverlayHost({ children }) {
+  const { withdrawAction } = useFeedback();
   const [layers, setLayers] = useState([]);
   const opened = useRef({ count: 0, contents: new Set() });
 
@@ -40,6 +42,7 @@ export function OverlayHost({ children }) {
           resolve(answer);
         }
         Keyboard.dismiss();
+        withdrawAction();
         const layer = {
           key,
           opener: lastPressedControl(),
@@ -47,7 +50,7 @@ export function OverlayHost({ children }) {
         };
         setLayers((current) => [...current, layer]);
       }),
-    [],
+    [withdrawAction],
   );
 
   return (

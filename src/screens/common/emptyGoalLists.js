@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
-import { yearToPlan } from '../../rules/goals';
+import { monthNumberOf, yearOf } from '../../rules/days';
 import { selectHasGoals } from '../../store/goals';
 import { selectToday } from '../../store/today';
 import { goalsText } from '../../strings/goals';
@@ -9,12 +9,14 @@ import { goalsText } from '../../strings/goals';
 export function NoActiveGoals({ offersAdding }) {
   const navigation = useNavigation();
   const hasGoals = useSelector(selectHasGoals);
-  const year = yearToPlan(useSelector(selectToday));
+  const today = useSelector(selectToday);
+  const firstHint =
+    monthNumberOf(today) === 12 ? goalsText.decemberHint : goalsText.noneHint(yearOf(today));
   return (
     <EmptyState
       icon="flag-variant-outline"
       title={hasGoals ? goalsText.noneActive : goalsText.none}
-      hint={hasGoals ? goalsText.noneActiveHint : goalsText.noneHint(year)}
+      hint={hasGoals ? goalsText.noneActiveHint : firstHint}
       action={
         offersAdding && { label: goalsText.add, onPress: () => navigation.navigate('GoalEditor') }
       }

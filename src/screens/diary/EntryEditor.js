@@ -88,7 +88,7 @@ export function EntryEditor({ navigation, route }) {
     >
       <ScrollBody>
         <Card style={layout.stack}>
-          {entry.cameFromDraft && (
+          {entry.isStillDraft && (
             <Text variant="caption" tone="warning">
               {entryText.draftReopened}
             </Text>

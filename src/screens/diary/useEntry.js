@@ -47,8 +47,12 @@ export function useEntry(params) {
   const isWritingSaved = shallowEqual({ ...fields, date: stored?.date }, stored);
 
   // A reopened draft replaces stored words only once it is edited, and moves them only when asked.
-  const [isConfirmed, setIsConfirmed] = useState(!opening.isDraft || !opening.stored);
-  const isHeld = !isConfirmed && (fields === opening.fields || fields.date !== stored.date);
+  const [isConfirmed, setIsConfirmed] = useState(!opening.stored);
+  const isStillDraft = opening.isDraft && stored === opening.stored;
+  const isHeld =
+    isStillDraft &&
+    !isConfirmed &&
+    (fields.body === opening.fields.body || fields.date !== stored.date);
   const canSave = !hasProblems(problems) && !isHeld;
 
   /** Resolves to `{ saved }`, which is true when nothing is left unsaved, and any write `error`. */
@@ -99,7 +103,7 @@ export function useEntry(params) {
     stored,
     problems,
     isWritingSaved,
-    cameFromDraft: opening.isDraft,
+    isStillDraft,
     awaitsConsent: isHeld && !hasProblems(problems),
     wasStoredBefore: Boolean(opening.stored),
     status: isSaved ? 'saved' : isUntouched ? 'untouched' : pending,

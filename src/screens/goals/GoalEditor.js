@@ -21,7 +21,7 @@ import { TargetDateField } from '../common/TargetDateField';
 import { useCommit } from '../common/useCommit';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 
-// Until a year is chosen it is the current one, also when New Year comes while the form is open.
+// A null year means the current one, also when New Year comes while the form is open.
 const BLANK_GOAL = { title: '', description: '', category: 'Other', year: null, targetDate: null };
 
 export function GoalEditor({ navigation, route }) {
@@ -32,7 +32,11 @@ export function GoalEditor({ navigation, route }) {
   const stored = useSelector((state) => route.params && selectGoal(state, route.params.goalId));
   const form = useForm(stored ?? BLANK_GOAL, (values) => checkGoal(values, { today, stored }));
   const liftGuard = useLeaveGuard(form.isDirty, confirmDiscard);
-  const year = { ...form.field('year'), value: form.values.year ?? yearOf(today) };
+  const year = {
+    value: form.values.year ?? yearOf(today),
+    onChange: (value) =>
+      form.field('year').onChange(!stored && value === yearOf(today) ? null : value),
+  };
   const years = yearChoices(today, stored?.year).map((value) => ({ value, label: String(value) }));
 
   async function save() {

@@ -15,7 +15,7 @@ export function LastBackup({ backups }) {
   const notedAt = useSelector(selectLastBackupAt);
   const listedDay = backups && newestBackupDay(backups, today);
   const day = listedDay ?? (notedAt && clock.dayOf(notedAt));
-  const isElsewhere = day && backups && !listedDay;
+  const isElsewhere = day && backups?.length === 0;
   return (
     <View>
       <Text variant="strong">

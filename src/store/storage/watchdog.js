@@ -1,17 +1,31 @@
 import { fault } from '../../rules/fault';
 
 export const PATIENCE_SECONDS = 10;
-const METHODS = ['getAllKeys', 'getItem', 'multiGet', 'setItem', 'multiSet', 'multiRemove'];
+const READS = ['getAllKeys', 'getItem', 'multiGet'];
+const WRITES = ['setItem', 'multiSet', 'multiRemove'];
+
+// Kept per storage, so that a new launch or a second try at recovery also waits for them.
+const overdueWrites = new WeakMap();
 
 /**
- * Wraps AsyncStorage so that no call can hang the app. A call that outlasts our patience fails, and
- * later calls are refused until it answers: it may still land, and must not land on newer data.
+ * Wraps AsyncStorage so that no call can hang the app. A call that outlasts our patience fails. If
+ * it is a write, later calls are refused until it answers: it must not land on newer data.
  */
-export function watchStorage(storage, onLateAnswer = () => {}) {
-  let overdueCalls = 0;
+export function watchStorage(storage, onLateWrite) {
+  const countOverdue = (change) =>
+    overdueWrites.set(storage, (overdueWrites.get(storage) ?? 0) + change);
+
+  function holdUntil(answer) {
+    function release() {
+      countOverdue(-1);
+      onLateWrite();
+    }
+    countOverdue(1);
+    answer.then(release, release);
+  }
 
   function watch(method, args) {
-    if (overdueCalls > 0) return Promise.reject(fault('storageStalled'));
+    if (overdueWrites.get(storage) > 0) return Promise.reject(fault('storageStalled'));
     return new Promise((resolve, reject) => {
       const answer = storage[method](...args);
       let waited = 0;
@@ -20,17 +34,14 @@ export function watchStorage(storage, onLateAnswer = () => {}) {
         waited += 1;
         if (waited < PATIENCE_SECONDS) return;
         clearInterval(timer);
-        overdueCalls += 1;
+        if (WRITES.includes(method)) holdUntil(answer);
         reject(fault('storageStalled'));
       }, 1000);
-      answer.then(resolve, reject).then(() => {
-        clearInterval(timer);
-        if (waited < PATIENCE_SECONDS) return;
-        overdueCalls -= 1;
-        onLateAnswer();
-      });
+      answer.then(resolve, reject).then(() => clearInterval(timer));
     });
   }
 
-  return Object.fromEntries(METHODS.map((method) => [method, (...args) => watch(method, args)]));
+  return Object.fromEntries(
+    [...READS, ...WRITES].map((method) => [method, (...args) => watch(method, args)]),
+  );
 }

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
 import { clock } from '../src/device/clock';
@@ -11,6 +12,10 @@ import { backButton, clipboard, describeDevice, screenReader } from './standIns/
 
 // As on a phone, screens that are covered leave the page.
 enableScreens();
+
+// As on a phone, lists draw more rows on a timer. Without a deadline they wait for an idle
+// callback, which Chromium may never run after a scroll.
+InteractionManager.setDeadline(16);
 
 const isSample = process.env.EXPO_PUBLIC_SAMPLE === '1';
 const profile = isSample ? 'yearkeep-sample' : 'yearkeep';

@@ -16,5 +16,17 @@ export const selectSteps = (state, goalId) => inOrder(ofGoal(state, goalId));
 export const selectSameStep = (state, { goalId, id }) =>
   ofGoal(state, goalId).find((step) => step.id === id);
 
-const withId = createLookup('subGoals', (step) => step.id);
-export const selectStep = (state, id) => withId(state, id)[0];
+const idsOf = weakMapMemoize((steps) => steps.map(({ id }) => id));
+const stepsFound = new WeakMap();
+
+/** The step that an achievement is for. One search each costs far less than indexing all steps. */
+export function selectStepOf(state, achievement) {
+  if (!stepsFound.has(achievement)) {
+    stepsFound.set(
+      achievement,
+      state.subGoals[idsOf(state.subGoals).lastIndexOf(achievement.refId)],
+    );
+  }
+  const found = stepsFound.get(achievement);
+  return found && selectSameStep(state, found);
+}

@@ -21,8 +21,10 @@ test('Your year counts, summarises each month and leads to goals', async () => {
   ]);
   await app.tap(/^Step 1/);
   app.sees('1 of 3');
-
-  await app.tap('Back');
+  for (const control of ['Options for Step 1', 'Edit']) await app.tap(control);
+  await app.fill('Sub-goal title', 'Renamed');
+  for (const control of ['Save', 'Back']) await app.tap(control);
+  app.seesNamed('Renamed, Run 5k · 1 March');
   await app.tap('Year: 2027');
   await app.tap('2025');
   app.seesNamed('2 check-ins');

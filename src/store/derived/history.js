@@ -6,7 +6,7 @@ import { isCompletion, selectAchievementsOfMonth } from '../achievements';
 import { selectCheckInsOfMonth, selectRuns } from '../checkIns';
 import { selectEntriesOfMonth } from '../diary';
 import { selectGoal, selectGoalYears } from '../goals';
-import { selectStep } from '../subGoals';
+import { selectStepOf } from '../subGoals';
 import { selectToday } from '../today';
 
 const RUNS_SHOWN = 3;
@@ -86,8 +86,9 @@ export function selectYearsWithData(state) {
 }
 
 /** The `goal` and `step` that an achievement is about, where it has them. */
-export function selectSubjectOf(state, { kind, refId }) {
+export function selectSubjectOf(state, achievement) {
+  const { kind, refId } = achievement;
   if (kind === GOAL_COMPLETED) return { goal: selectGoal(state, refId) };
-  const step = kind === STEP_COMPLETED ? selectStep(state, refId) : undefined;
+  const step = kind === STEP_COMPLETED ? selectStepOf(state, achievement) : undefined;
   return { step, goal: step && selectGoal(state, step.goalId) };
 }

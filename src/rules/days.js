@@ -10,6 +10,7 @@ const FIXED = { zone: 'utc', locale: 'en-US' };
 export const yearOf = (day) => Number(day.slice(0, 4));
 export const monthOf = (day) => day.slice(0, 7);
 export const monthNumberOf = (day) => Number(day.slice(5, 7));
+export const isInDecember = (day) => monthNumberOf(day) === 12;
 export const dayOfMonth = (day) => Number(day.slice(8));
 export const firstDayOfYear = (year) => `${year}-01-01`;
 export const lastDayOfYear = (year) => `${year}-12-31`;

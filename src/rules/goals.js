@@ -1,4 +1,4 @@
-import { addMonths, lastDayOfMonth, lastDayOfYear, monthNumberOf, monthOf, yearOf } from './days';
+import { addMonths, lastDayOfMonth, lastDayOfYear, isInDecember, monthOf, yearOf } from './days';
 
 export const CATEGORIES = ['Health', 'Learning', 'Money', 'Relationships', 'Habits', 'Other'];
 
@@ -50,10 +50,9 @@ export function yearChoices(today, ownYear = yearOf(today)) {
 /** One-tap target dates. In December the last one also moves the goal to next `year`. */
 export function targetShortcuts(today, goalYear) {
   const nextYear = yearOf(today) + 1;
-  const yearEnd =
-    monthNumberOf(today) === 12
-      ? { day: lastDayOfYear(nextYear), year: nextYear }
-      : { day: lastDayOfYear(Math.max(goalYear, yearOf(today))) };
+  const yearEnd = isInDecember(today)
+    ? { day: lastDayOfYear(nextYear), year: nextYear }
+    : { day: lastDayOfYear(Math.max(goalYear, yearOf(today))) };
   return [
     { name: 'monthEnd', day: lastDayOfMonth(monthOf(today)) },
     { name: 'threeMonths', day: addMonths(today, 3) },

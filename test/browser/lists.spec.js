@@ -18,7 +18,7 @@ test('scrolling through 10,000 goals takes in page after page, and draws few row
     await page.mouse.wheel(0, 700);
     expect(await pastSecondPage.count()).toBeGreaterThan(20);
   }).toPass({ intervals: [100] });
-  await expect.poll(() => app.control(/^Goal \d/).count()).toBeLessThan(70);
+  expect(await app.control(/^Goal \d/).count()).toBeLessThan(70);
 });
 
 test('a list draws more than its first rows even if the browser is never idle', async ({

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
-import { monthNumberOf, yearOf } from '../../rules/days';
+import { isInDecember, yearOf } from '../../rules/days';
 import { selectHasGoals } from '../../store/goals';
 import { selectToday } from '../../store/today';
 import { goalsText } from '../../strings/goals';
@@ -10,8 +10,9 @@ export function NoActiveGoals({ offersAdding }) {
   const navigation = useNavigation();
   const hasGoals = useSelector(selectHasGoals);
   const today = useSelector(selectToday);
-  const firstHint =
-    monthNumberOf(today) === 12 ? goalsText.decemberHint : goalsText.noneHint(yearOf(today));
+  const firstHint = isInDecember(today)
+    ? goalsText.decemberHint
+    : goalsText.noneHint(yearOf(today));
   return (
     <EmptyState
       icon="flag-variant-outline"

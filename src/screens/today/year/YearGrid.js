@@ -21,9 +21,8 @@ function fillOf({ day, checkIn, completion }, today) {
   return day < today ? 'past' : 'ahead';
 }
 
-function MonthRow({ month, today }) {
+function MonthRow({ month, today, isNarrow }) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROWEST_FOR_FULL_STARS;
   const summary = useSelector((state) => selectMonth(state, month));
   return (
     <View
@@ -51,10 +50,11 @@ function MonthRow({ month, today }) {
 /** Every day of the year on one screen. A screen reader gets one stop per month. */
 export function YearGrid({ year, today }) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROWEST_FOR_FULL_STARS;
   return (
     <Card style={styles.card}>
       {monthsOfYear(year).map((month) => (
-        <MonthRow key={month} month={month} today={today} />
+        <MonthRow key={month} month={month} today={today} isNarrow={isNarrow} />
       ))}
       <Legend
         entries={{
